@@ -1,0 +1,16 @@
+export const validation = {
+  required: 'This is required',
+  name: 'Must be 1–{{max}} characters',
+  tooLong: 'Must be at most {{max}} characters',
+  notAnAmount: 'Enter an amount, like {{example}}',
+  tooManyDecimals_zero: '{{currency}} has no decimals',
+  tooManyDecimals_one: '{{currency}} has only {{count}} decimal',
+  tooManyDecimals_other: '{{currency}} has only {{count}} decimals',
+  tooLarge: 'An amount can have at most {{max}} whole digits',
+  notNegative: "Can't be less than 0",
+  amountPositive: 'Amount must be greater than 0',
+  rentPositive: 'Rent must be greater than 0',
+  date: 'Choose a date',
+  email: 'Enter an email address, like name@example.com',
+  phone: 'Enter a phone number, like +1 202 555 0100',
+} as const;

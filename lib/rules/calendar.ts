@@ -1,0 +1,48 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A local calendar day, `2027-01-07`. As text it sorts in order and ignores time zones. */
+export type Day = string;
+
+/** A calendar month, `2027-01`. */
+export type Month = string;
+
+/** Both ends are included. */
+export type DayRange = { from: Day; to: Day };
+
+export const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+
+/** Local midnight at the start of the day or month. */
+export const toDate = (dayOrMonth: Day | Month) => parseISO(dayOrMonth);
+
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+export const shiftDay = (day: Day, days: number) => toDay(addDays(toDate(day), days));
+
+export const shiftMonth = (month: Month, months: number) =>
+  monthOf(toDay(addMonths(toDate(month), months)));
+
+export const daysBetween = (from: Day, to: Day) =>
+  differenceInCalendarDays(toDate(to), toDate(from));
+
+export const monthRange = (month: Month): DayRange => ({
+  from: `${month}-01`,
+  to: toDay(lastDayOfMonth(toDate(month))),
+});
+
+/** Both ends are included; empty when `last` is before `first`. */
+export function listMonths(first: Month, last: Month): Month[] {
+  if (last < first) return [];
+  return eachMonthOfInterval({ start: toDate(first), end: toDate(last) }).map((date) =>
+    monthOf(toDay(date)),
+  );
+}
+
+export const earlier = (a: Day | Month, b: Day | Month) => (a < b ? a : b);
+
+export const later = (a: Day | Month, b: Day | Month) => (a > b ? a : b);

@@ -1,0 +1,35 @@
+import { type Day, earlier, later, listMonths, type Month, monthOf } from './calendar';
+
+export const TENANT_STATUSES = ['active', 'notice', 'former'] as const;
+export type TenantStatus = (typeof TENANT_STATUSES)[number];
+
+export const DEFAULT_LEASE_REMINDER_DAYS = 30;
+export const MAX_LEASE_REMINDER_DAYS = 365;
+
+type Tenancy = { status: TenantStatus; leaseStart: Day; leaseEnd: Day | null };
+
+/** Null for an active tenant, who is billed past the lease's end until they move out. */
+export const finalMonth = ({ status, leaseEnd }: Tenancy): Month | null =>
+  status === 'active' || leaseEnd === null ? null : monthOf(leaseEnd);
+
+/** The months from `since` up to this one for which the tenancy owes rent. */
+export function monthsOwed(tenancy: Tenancy, since: Month, today: Day): Month[] {
+  if (tenancy.leaseStart > today) return [];
+  const thisMonth = monthOf(today);
+  return listMonths(
+    later(since, monthOf(tenancy.leaseStart)),
+    earlier(thisMonth, finalMonth(tenancy) ?? thisMonth),
+  );
+}
+
+/** The months that an edit of the lease dates or status starts and stops billing. */
+export function monthsChanged(before: Tenancy, after: Tenancy, enteredOn: Day, today: Day) {
+  const owedBefore = monthsOwed(before, monthOf(enteredOn), today);
+  const owedAfter = monthsOwed(after, monthOf(enteredOn), today);
+  const isMovingBackIn = before.status === 'former' && after.status !== 'former';
+  const billable = isMovingBackIn ? monthsOwed(after, monthOf(today), today) : owedAfter;
+  return {
+    added: billable.filter((month) => !owedBefore.includes(month)),
+    dropped: owedBefore.filter((month) => !owedAfter.includes(month)),
+  };
+}

@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const port = process.env.E2E_PORT ?? '8099';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    url: `http://localhost:${port}`,
+    reuseExistingServer: !process.env.CI,
+    timeout: 180_000,
+  },
+});
