@@ -1,0 +1,84 @@
+import { and, eq, gt, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
+
+import { type Day, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
+import { finalMonth, monthsChanged, monthsOwed } from '@/lib/rules/tenancy';
+
+import { type Database, eqIfSet } from './database';
+import { instalments, payments, type Tenant, tenants } from './schema';
+import { settleTenant } from './settlement';
+
+/** Gives every month owed since the last visit its row, for one tenant or for all. */
+export function catchUpRent(tx: Database, today: Day, tenantId?: string) {
+  const behind = tx
+    .select()
+    .from(tenants)
+    .where(
+      and(
+        eqIfSet(tenants.id, tenantId),
+        isNull(tenants.deletedOn),
+        lte(tenants.leaseStart, today),
+        lte(tenants.nextBillingMonth, monthOf(today)),
+        or(eq(tenants.status, 'active'), lte(tenants.nextBillingMonth, tenants.leaseEnd)),
+      ),
+    )
+    .all();
+
+  for (const tenant of behind) {
+    billMonths(tx, tenant, monthsOwed(tenant, tenant.nextBillingMonth, today));
+    markCaughtUp(tx, tenant, today);
+    settleTenant(tx, tenant.id);
+  }
+}
+
+/** Makes a caught-up tenant's months follow a change of lease dates or status. */
+export function rebillTenant(tx: Database, before: Tenant, after: Tenant, today: Day) {
+  const { added, dropped } = monthsChanged(before, after, after.enteredOn, today);
+  if (dropped.length > 0) cancelMonths(tx, after, inArray(payments.periodMonth, dropped));
+
+  const lastMonth = finalMonth(after);
+  if (lastMonth && lastMonth !== finalMonth(before)) {
+    cancelMonths(tx, after, gt(payments.periodMonth, lastMonth));
+  }
+
+  billMonths(tx, after, added);
+  markCaughtUp(tx, after, today);
+  settleTenant(tx, after.id);
+}
+
+/** A month that already has its row keeps its amount due, or gets back the one it had. */
+export function billMonths(tx: Database, tenant: Tenant, months: Month[]) {
+  for (const periodMonth of months) {
+    tx.insert(payments)
+      .values({
+        tenantId: tenant.id,
+        propertyId: tenant.propertyId,
+        periodMonth,
+        amountDue: tenant.monthlyRent,
+      })
+      .onConflictDoUpdate({
+        target: [payments.tenantId, payments.periodMonth],
+        set: { amountDue: uncancelledDue, cancelledDue: null },
+      })
+      .run();
+  }
+}
+
+const uncancelledDue = sql`coalesce(${payments.cancelledDue}, ${payments.amountDue})`;
+
+/** Months that hold money stay, with nothing due, so that the money becomes credit. */
+function cancelMonths(tx: Database, tenant: Tenant, months: SQL) {
+  const cancelled = and(eq(payments.tenantId, tenant.id), months);
+  const money = tx.select().from(instalments).where(eq(instalments.paymentId, payments.id));
+  tx.delete(payments)
+    .where(and(cancelled, notExists(money)))
+    .run();
+  tx.update(payments).set({ cancelledDue: uncancelledDue, amountDue: 0 }).where(cancelled).run();
+}
+
+function markCaughtUp(tx: Database, tenant: Tenant, today: Day) {
+  const hasBegun = tenant.leaseStart <= today;
+  tx.update(tenants)
+    .set({ nextBillingMonth: shiftMonth(monthOf(today), hasBegun ? 1 : 0) })
+    .where(eq(tenants.id, tenant.id))
+    .run();
+}

@@ -1,0 +1,122 @@
+import { and, count, eq, exists, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { type Day, monthOf } from '@/lib/rules/calendar';
+
+import { alphabetical, countRows, type Database, mustExist, total } from './database';
+import { rentCollected, rentDue } from './rent-totals';
+import {
+  applicants,
+  documents,
+  expenses,
+  inspections,
+  maintenanceRequests,
+  payments,
+  properties,
+  tenants,
+} from './schema';
+import { isOccupying } from './tenants';
+
+const isOccupied = (db: Database, today: Day) =>
+  exists(
+    db
+      .select({ id: tenants.id })
+      .from(tenants)
+      .where(and(eq(tenants.propertyId, properties.id), isOccupying(today))),
+  );
+
+/** Each property with its occupancy and this month's rent. */
+const selectProperties = (db: Database, today: Day) =>
+  db
+    .select({
+      ...getTableColumns(properties),
+      isOccupied: isOccupied(db, today).mapWith(Boolean),
+      rentDue,
+      rentCollected,
+    })
+    .from(properties)
+    .leftJoin(
+      payments,
+      and(eq(payments.propertyId, properties.id), eq(payments.periodMonth, monthOf(today))),
+    )
+    .groupBy(properties.id);
+
+const soldLastThenByName = [isNotNull(properties.soldOn), alphabetical(properties.name)];
+
+export const listProperties = (db: Database, today: Day) =>
+  selectProperties(db, today)
+    .orderBy(...soldLastThenByName)
+    .all();
+
+export type PropertySummary = ReturnType<typeof listProperties>[number];
+
+export const getProperty = (db: Database, id: string, today: Day): PropertySummary | null =>
+  selectProperties(db, today).where(eq(properties.id, id)).get() ?? null;
+
+export const listPropertyNames = (db: Database) =>
+  db
+    .select({
+      id: properties.id,
+      name: properties.name,
+      unitLabel: properties.unitLabel,
+      address1: properties.address1,
+      monthlyRent: properties.monthlyRent,
+      soldOn: properties.soldOn,
+    })
+    .from(properties)
+    .orderBy(...soldLastThenByName)
+    .all();
+
+export const getFirstPropertyId = (db: Database) =>
+  db
+    .select({ id: properties.id })
+    .from(properties)
+    .orderBy(...soldLastThenByName)
+    .limit(1)
+    .get()?.id ?? null;
+
+export function countProperties(db: Database, today: Day) {
+  const {
+    all = 0,
+    sold = 0,
+    occupied = 0,
+  } = db
+    .select({
+      all: count(),
+      sold: count(properties.soldOn),
+      occupied: total(isOccupied(db, today)),
+    })
+    .from(properties)
+    .get() ?? {};
+  return { all, owned: all - sold, occupied };
+}
+
+export type PropertyInput = typeof properties.$inferInsert;
+
+/** Adds the property, or edits it when it has an id. */
+export function saveProperty(db: Database, { id, ...input }: PropertyInput) {
+  const saved = id
+    ? db.update(properties).set(input).where(eq(properties.id, id)).returning().get()
+    : db.insert(properties).values(input).returning().get();
+  return mustExist(saved).id;
+}
+
+/** What deleting the property would take with it. */
+export function countPropertyRecords(db: Database, id: string) {
+  const countIn = (table: SQLiteTable & { propertyId: SQLiteColumn }, condition?: SQL) =>
+    countRows(db, table, and(eq(table.propertyId, id), condition));
+
+  return [
+    { kind: 'tenants', count: countIn(tenants, isNull(tenants.deletedOn)) },
+    { kind: 'payments', count: countIn(payments) },
+    { kind: 'expenses', count: countIn(expenses) },
+    { kind: 'documents', count: countIn(documents) },
+    { kind: 'inspections', count: countIn(inspections) },
+    { kind: 'maintenanceRequests', count: countIn(maintenanceRequests) },
+    { kind: 'applicants', count: countIn(applicants) },
+  ] as const;
+}
+
+export function deleteProperty(db: Database, id: string) {
+  db.delete(properties).where(eq(properties.id, id)).run();
+}

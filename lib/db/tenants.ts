@@ -1,0 +1,106 @@
+import { and, between, eq, getTableColumns, gte, inArray, isNull, ne, or } from 'drizzle-orm';
+
+import type { Day, DayRange } from '@/lib/rules/calendar';
+import { sumOf } from '@/lib/rules/money';
+import { worstStatus } from '@/lib/rules/rent-status';
+
+import { alphabetical, type Database, eqIfSet } from './database';
+import { type PaymentSummary, selectPayments } from './payments';
+import { payments, properties, tenants } from './schema';
+
+export const isCurrent = inArray(tenants.status, ['active', 'notice']);
+
+export const isOccupying = (today: Day) =>
+  and(isCurrent, or(isNull(tenants.leaseEnd), gte(tenants.leaseEnd, today)));
+
+/** Months that are exactly paid add nothing to a balance, and an index leaves them out. */
+const isUnbalanced = ne(payments.amountPaid, payments.amountDue);
+
+const standingOf = (unbalanced: PaymentSummary[]) => ({
+  balance: sumOf(unbalanced, (payment) => payment.amountDue - payment.amountPaid),
+  rentStatus: worstStatus(unbalanced),
+});
+
+const selectTenantNames = (db: Database) =>
+  db
+    .select({
+      id: tenants.id,
+      fullName: tenants.fullName,
+      status: tenants.status,
+      leaseEnd: tenants.leaseEnd,
+      propertyId: tenants.propertyId,
+      propertyName: properties.name,
+    })
+    .from(tenants)
+    .innerJoin(properties, eq(properties.id, tenants.propertyId));
+
+export type TenantFilter = { propertyId?: string; group?: 'current' | 'former' };
+
+/** Current tenants first, each group by name. */
+function listTenantNames(db: Database, { propertyId, group }: TenantFilter) {
+  const isFormer = eq(tenants.status, 'former');
+  const groups = { current: isCurrent, former: isFormer };
+  return selectTenantNames(db)
+    .where(
+      and(
+        isNull(tenants.deletedOn),
+        eqIfSet(tenants.propertyId, propertyId),
+        group && groups[group],
+      ),
+    )
+    .orderBy(isFormer, alphabetical(tenants.fullName))
+    .all();
+}
+
+export type PayerFilter = { tenantId?: string; propertyId?: string };
+
+/** Who a payment could be from. A deleted tenant is offered only when asked for by id. */
+export const listPayers = (db: Database, { tenantId, propertyId }: PayerFilter) =>
+  tenantId
+    ? selectTenantNames(db).where(eq(tenants.id, tenantId)).all()
+    : listTenantNames(db, { propertyId });
+
+export type Payer = ReturnType<typeof listPayers>[number];
+
+export function listTenants(db: Database, filter: TenantFilter, today: Day) {
+  const unbalanced = new Map<string, PaymentSummary[]>();
+  const inProperty = eqIfSet(payments.propertyId, filter.propertyId);
+  for (const payment of selectPayments(db, and(isUnbalanced, inProperty), today)) {
+    unbalanced.set(payment.tenantId, [...(unbalanced.get(payment.tenantId) ?? []), payment]);
+  }
+  return listTenantNames(db, filter).map((tenant) => ({
+    ...tenant,
+    ...standingOf(unbalanced.get(tenant.id) ?? []),
+  }));
+}
+
+export type TenantSummary = ReturnType<typeof listTenants>[number];
+
+export const getFirstTenantId = (db: Database) =>
+  db
+    .select({ id: tenants.id })
+    .from(tenants)
+    .where(isCurrent)
+    .orderBy(alphabetical(tenants.fullName))
+    .limit(1)
+    .get()?.id ?? null;
+
+export function getTenant(db: Database, id: string, today: Day) {
+  const tenant = db
+    .select({ ...getTableColumns(tenants), propertyName: properties.name })
+    .from(tenants)
+    .innerJoin(properties, eq(properties.id, tenants.propertyId))
+    .where(eq(tenants.id, id))
+    .get();
+  if (!tenant) return null;
+  const unbalanced = selectPayments(db, and(isUnbalanced, eq(payments.tenantId, id)), today);
+  return { ...tenant, ...standingOf(unbalanced) };
+}
+
+export type TenantDetails = NonNullable<ReturnType<typeof getTenant>>;
+
+export const listLeaseEnds = (db: Database, { from, to }: DayRange) =>
+  selectTenantNames(db)
+    .where(and(isCurrent, between(tenants.leaseEnd, from, to)))
+    .orderBy(tenants.leaseEnd)
+    .all();
