@@ -1,0 +1,82 @@
+import { clsx } from 'clsx';
+import { ActivityIndicator } from 'react-native';
+
+import { usePalette } from '@/lib/hooks/use-palette';
+
+import { Icon, type IconName } from './icon';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+const LOOKS = {
+  primary: { box: 'border-accent-fill bg-accent-fill', tone: 'onFill', color: 'on-fill' },
+  destructive: { box: 'border-danger-fill bg-danger-fill', tone: 'onFill', color: 'on-fill' },
+  outline: { box: 'border-outline bg-card', tone: 'ink', color: 'ink' },
+  quiet: { box: 'border-transparent', tone: 'accent', color: 'accent-text' },
+} as const;
+
+/** Something that the landlord can do, wherever it is offered. */
+export type Action = { label: string; icon?: IconName; onPress: () => void };
+
+type Props = Action & { look?: keyof typeof LOOKS; disabled?: boolean };
+
+export function Button({
+  label,
+  icon,
+  onPress,
+  look = 'primary',
+  disabled,
+  busy,
+  small,
+  className,
+}: Props & { busy?: boolean; small?: boolean; className?: string }) {
+  const palette = usePalette();
+  const { box, tone, color } = LOOKS[look];
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={clsx(
+        'max-w-full flex-row items-center justify-center gap-1.5 rounded-card border py-2',
+        small ? 'min-h-11 min-w-11 px-3' : 'min-h-12 px-4',
+        box,
+        disabled && 'opacity-40',
+        className,
+      )}
+    >
+      {busy ? (
+        <ActivityIndicator color={palette[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} size={small ? 16 : 18} />
+      )}
+      <Text variant={small ? 'label' : 'button'} tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  look = 'outline',
+  disabled,
+}: Props & { icon: IconName }) {
+  const { box, color } = LOOKS[look];
+  return (
+    <Tappable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={clsx(
+        'h-11 w-11 items-center justify-center rounded-field border',
+        box,
+        disabled && 'opacity-40',
+      )}
+    >
+      <Icon name={icon} color={color} size={20} />
+    </Tappable>
+  );
+}

@@ -1,0 +1,5 @@
+import { getDashboard } from '@/lib/db/dashboard';
+
+import { useRead } from './use-read';
+
+export const useDashboardFigures = () => useRead(['dashboard'], getDashboard);

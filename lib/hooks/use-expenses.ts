@@ -1,0 +1,29 @@
+import { deleteExpense, saveExpense } from '@/lib/db/expense-writes';
+import {
+  type ExpenseFilter,
+  getExpense,
+  getExpenseHistory,
+  listExpenses,
+  sumExpenses,
+} from '@/lib/db/expenses';
+
+import { useRead } from './use-read';
+import { useWrite } from './use-write';
+
+export const useExpenseList = (filter: ExpenseFilter) =>
+  useRead(['expenses', filter], (db) => ({
+    total: sumExpenses(db, filter),
+    rows: listExpenses(db, filter),
+  }));
+
+export const useExpenseHistory = (propertyId: string, limit: number) =>
+  useRead(['expenseHistory', propertyId, limit], (db) =>
+    getExpenseHistory(db, { propertyId, limit }),
+  );
+
+export const useExpenseDetails = (id: string) =>
+  useRead(['expense', id], (db) => getExpense(db, id));
+
+export const useSaveExpense = () => useWrite(saveExpense);
+
+export const useRemoveExpense = () => useWrite(deleteExpense);

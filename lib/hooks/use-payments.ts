@@ -1,0 +1,41 @@
+import { deletePayment, recordPayment, updatePayment } from '@/lib/db/payment-writes';
+import {
+  getPayment,
+  getPaymentHistory,
+  type HistoryFilter,
+  listMonthPayments,
+  type MonthFilter,
+  type SuggestionRequest,
+  suggestPayment,
+} from '@/lib/db/payments';
+import { getRentTotals } from '@/lib/db/rent-totals';
+import { useToday } from '@/lib/stores/today';
+
+import { useDatabase } from './use-database';
+import { useRead } from './use-read';
+import { useWrite } from './use-write';
+
+export const useMonthRent = (filter: MonthFilter) =>
+  useRead(['monthRent', filter], (db, today) => ({
+    totals: getRentTotals(db, filter, today),
+    payments: listMonthPayments(db, filter, today),
+  }));
+
+export const usePaymentHistory = (filter: HistoryFilter) =>
+  useRead(['paymentHistory', filter], (db, today) => getPaymentHistory(db, filter, today));
+
+export const usePaymentDetails = (id: string) =>
+  useRead(['payment', id], (db, today) => getPayment(db, id, today));
+
+/** Asked each time the payment form's tenant or month changes. */
+export function useSuggestPayment() {
+  const db = useDatabase();
+  const today = useToday();
+  return (request: SuggestionRequest) => suggestPayment(db, request, today);
+}
+
+export const useAddInstalment = () => useWrite(recordPayment);
+
+export const useEditPayment = () => useWrite(updatePayment);
+
+export const useRemovePayment = () => useWrite(deletePayment);

@@ -1,0 +1,18 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite';
+import { openDatabaseSync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+
+import type { Database } from '@/lib/db/database';
+
+export const openPhoneDatabase = (): Database =>
+  drizzle(reusingStatements(openDatabaseSync('doorbook.db')));
+
+/** Drizzle prepares a statement for every query and frees none, which would leak native memory. */
+function reusingStatements(connection: SQLiteDatabase): SQLiteDatabase {
+  const statements = new Map<string, SQLiteStatement>();
+  function prepareSync(source: string) {
+    const statement = statements.get(source) ?? connection.prepareSync(source);
+    statements.set(source, statement);
+    return statement;
+  }
+  return Object.assign(Object.create(connection), { prepareSync });
+}

@@ -1,0 +1,25 @@
+import { type ComponentType, createContext, use } from 'react';
+
+import type { Database } from '@/lib/db/database';
+
+import type { DateInputProps } from './date-input';
+import type { Haptics } from './haptics';
+import type { Region } from './region';
+import type { FocusScreenReader } from './screen-reader';
+
+/** All that the app needs from the phone. An entry point hands these to `Root`. */
+export type Services = {
+  openDatabase: () => Database;
+  region: Region;
+  haptics: Haptics;
+  focusScreenReader: FocusScreenReader;
+  DateInput: ComponentType<DateInputProps>;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices needs Root above it');
+  return services;
+}

@@ -1,0 +1,8 @@
+import { usePreferences } from './preferences';
+
+export const savedStores = [usePreferences];
+
+/** Launch waits for the saved stores, so that no screen first shows a default. */
+export async function loadStores() {
+  await Promise.all(savedStores.map(async (store) => store.persist.rehydrate()));
+}

@@ -1,0 +1,13 @@
+import { create } from 'zustand';
+
+type Toast = {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+};
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export const showToast = (toast: Toast) => useToast.setState({ toast });
+
+export const hideToast = () => useToast.setState({ toast: null });
