@@ -1,0 +1,5 @@
+import { PropertyForm } from '@/components/properties/property-form';
+
+export default function NewPropertyScreen() {
+  return <PropertyForm />;
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '@/components/ui/menu-row';
+import { Screen } from '@/components/ui/screen';
+import { MenuGroup } from '@/components/ui/section';
+
+export default function MoreScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab title={t('shell.tabs.more')} subtitle={t('more.subtitle')}>
+      <MenuGroup title={t('more.groups.people')}>
+        <MenuRow
+          icon="cash"
+          tone="success"
+          title={t('rent.title')}
+          caption={t('more.rent')}
+          onPress={() => router.push('/rent')}
+        />
+        <MenuRow
+          icon="people"
+          tone="info"
+          title={t('tenants.title')}
+          caption={t('more.tenants')}
+          onPress={() => router.push('/tenants')}
+        />
+      </MenuGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { TenantPanes } from '@/components/tenants/tenant-panes';
+
+export default function TenantsScreen() {
+  return <TenantPanes route="list" />;
+}

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePropertyChoice } from '@/components/properties/property-choice';
+import { TitledCard } from '@/components/ui/card';
+import { ChipsField, SelectField } from '@/components/ui/form/choice-fields';
+import { DateField } from '@/components/ui/form/date-field';
+import { FormScreen } from '@/components/ui/form/form-screen';
+import { TextField } from '@/components/ui/form/text-field';
+import { goBack } from '@/components/ui/navigation';
+import { type Expense, EXPENSE_CATEGORIES } from '@/lib/db/schema';
+import { useRemoveExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
+import { useFormats } from '@/lib/hooks/use-formats';
+import { useZodForm } from '@/lib/hooks/use-zod-form';
+import { type Day, monthOf } from '@/lib/rules/calendar';
+import { showToast } from '@/lib/stores/toast';
+import { useToday } from '@/lib/stores/today';
+import { expenseSchema } from '@/lib/validations/expense';
+
+import { CATEGORY_ICONS } from './category-icons';
+
+export function ExpenseForm({ expense, propertyId }: { expense?: Expense; propertyId?: string }) {
+  const { t } = useTranslation();
+  const { money, dates } = useFormats();
+  const today = useToday();
+  const saveExpense = useSaveExpense();
+  const { initial, options } = usePropertyChoice(propertyId);
+  const form = useZodForm(expenseSchema(money), {
+    amount: money.toField(expense?.amount),
+    category: expense?.category ?? 'repairs',
+    propertyId: (expense ? expense.propertyId : initial?.id) ?? '',
+    date: expense?.date ?? today,
+    vendor: expense?.vendor ?? '',
+    note: expense?.note ?? '',
+  });
+
+  function leave(date: Day) {
+    // The list behind is probably on this month, where the expense would seem to be missing.
+    if (monthOf(date) !== monthOf(today)) {
+      showToast({ message: t('expenses.savedIn', { month: dates.month(monthOf(date)) }) });
+    }
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(expense ? 'expenses.edit' : 'expenses.add')}
+      form={form}
+      save={(values) => saveExpense.runAsync({ ...values, id: expense?.id })}
+      onSaved={(_, { date }) => leave(date)}
+      deletion={useExpenseDeletion(expense)}
+    >
+      <TitledCard title={t('expenses.details')} icon="receipt-outline">
+        <TextField
+          name="amount"
+          label={t('expenses.amount')}
+          kind="amount"
+          required
+          autoFocus={!expense}
+        />
+        <ChipsField
+          name="category"
+          label={t('expenses.category')}
+          options={EXPENSE_CATEGORIES.map((value) => ({
+            value,
+            label: t(`expenses.categories.${value}`),
+            icon: CATEGORY_ICONS[value],
+          }))}
+          required
+        />
+        <SelectField
+          name="propertyId"
+          label={t('properties.property')}
+          options={[
+            { value: '', label: t('expenses.general'), caption: t('expenses.generalHint') },
+            ...options,
+          ]}
+        />
+        <DateField name="date" label={t('expenses.date')} required />
+        <TextField name="vendor" label={t('expenses.vendor')} kind="name" />
+        <TextField name="note" label={t('common.note')} kind="paragraph" />
+      </TitledCard>
+    </FormScreen>
+  );
+}
+
+function useExpenseDeletion(expense: Expense | undefined) {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const removeExpense = useRemoveExpense();
+  return (
+    expense && {
+      label: t('expenses.delete'),
+      title: t('expenses.deleteTitle'),
+      message: t('expenses.deleteMessage', { amount: money.format(expense.amount) }),
+      run: () => removeExpense.runAsync(expense.id),
+    }
+  );
+}

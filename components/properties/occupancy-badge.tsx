@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+import type { PropertySummary } from '@/lib/db/properties';
+
+export function OccupancyBadge({ property }: { property: PropertySummary }) {
+  const { t } = useTranslation();
+  return property.isOccupied ? (
+    <Badge label={t('properties.occupied')} tone="success" />
+  ) : (
+    <Badge label={t('properties.vacant')} tone="warning" />
+  );
+}

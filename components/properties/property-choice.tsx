@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { SelectButton } from '@/components/ui/input';
+import { openPicker, type PickerOption } from '@/components/ui/picker-sheet';
+import { usePropertyNames } from '@/lib/hooks/use-properties';
+import { joinFacts } from '@/lib/rules/text';
+
+/** The properties as choices, and the one a new record starts with: the one asked for, or the only. */
+export function usePropertyChoice(requestedId?: string | null) {
+  const properties = usePropertyNames();
+  const onlyProperty = properties.length === 1 ? properties[0] : undefined;
+  return {
+    initial: properties.find(({ id }) => id === requestedId) ?? onlyProperty,
+    options: properties.map(({ id, name, unitLabel, address1 }): PickerOption => ({
+      value: id,
+      label: name,
+      caption: joinFacts(unitLabel, address1),
+    })),
+  };
+}
+
+type Props = {
+  /** Undefined for all properties. */
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+  extraOptions?: PickerOption[];
+};
+
+/** Narrows a list to one property. */
+export function PropertyFilter({ value = '', onChange, extraOptions = [] }: Props) {
+  const { t } = useTranslation();
+  const title = t('properties.property');
+  const options = [
+    { value: '', label: t('properties.all') },
+    ...extraOptions,
+    ...usePropertyChoice().options,
+  ];
+  return (
+    <SelectButton
+      onPage
+      label={title}
+      icon="business-outline"
+      text={options.find((option) => option.value === value)?.label}
+      placeholder={t('common.choose')}
+      onPress={() =>
+        openPicker({ title, options, value, onChange: (chosen) => onChange(chosen || undefined) })
+      }
+    />
+  );
+}

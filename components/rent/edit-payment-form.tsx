@@ -1,0 +1,77 @@
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/button';
+import { TitledCard } from '@/components/ui/card';
+import { FormScreen } from '@/components/ui/form/form-screen';
+import { TextField } from '@/components/ui/form/text-field';
+import type { PaymentDetails } from '@/lib/db/payments';
+import { useFormats } from '@/lib/hooks/use-formats';
+import { useEditPayment, useRemovePayment } from '@/lib/hooks/use-payments';
+import { useZodForm } from '@/lib/hooks/use-zod-form';
+import { monthOf } from '@/lib/rules/calendar';
+import { joinFacts } from '@/lib/rules/text';
+import { useToday } from '@/lib/stores/today';
+import { editedPaymentSchema, toInstalmentFields } from '@/lib/validations/payment';
+
+import { InstalmentFields } from './instalment-fields';
+import { SettlementNotice } from './settlement-notice';
+
+export function EditPaymentForm({ payment }: { payment: PaymentDetails }) {
+  const { t } = useTranslation();
+  const { money, dates } = useFormats();
+  const editPayment = useEditPayment();
+  const removePayment = useRemovePayment();
+  const form = useZodForm(editedPaymentSchema(money), {
+    amountDue: money.toField(payment.amountDue),
+    note: payment.note ?? '',
+    instalments: payment.instalments.map((instalment) => toInstalmentFields(instalment, money)),
+  });
+  const instalments = useFieldArray({ control: form.control, name: 'instalments', keyName: 'key' });
+  const month = dates.month(payment.periodMonth);
+  const isBilledAgain =
+    payment.periodMonth === monthOf(useToday()) && payment.tenantStatus !== 'former';
+
+  return (
+    <FormScreen
+      title={month}
+      subtitle={joinFacts(payment.tenantName, payment.propertyName)}
+      form={form}
+      save={(changes) => editPayment.runAsync({ ...changes, id: payment.id })}
+      deletion={{
+        label: t('rent.delete'),
+        title: t('rent.deleteTitle', { month }),
+        message: t(isBilledAgain ? 'rent.deleteThisMonthMessage' : 'rent.deleteMessage'),
+        run: () => removePayment.runAsync(payment.id),
+      }}
+    >
+      <SettlementNotice payment={payment} />
+      <TitledCard title={t('rent.due')} icon="calendar-outline">
+        <TextField
+          name="amountDue"
+          label={t('rent.amountDue')}
+          hint={t('rent.amountDueHint')}
+          kind="amount"
+          required
+        />
+        <TextField name="note" label={t('rent.monthNote')} />
+      </TitledCard>
+      {instalments.fields.map(({ key }, index) => (
+        <TitledCard
+          key={key}
+          title={t('rent.instalment', { number: index + 1 })}
+          icon="cash-outline"
+          trailing={
+            <IconButton
+              label={t('rent.removeInstalment', { number: index + 1 })}
+              icon="trash-outline"
+              onPress={() => instalments.remove(index)}
+            />
+          }
+        >
+          <InstalmentFields prefix={`instalments.${index}.`} />
+        </TitledCard>
+      ))}
+    </FormScreen>
+  );
+}

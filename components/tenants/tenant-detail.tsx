@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { TenantPayments } from '@/components/rent/tenant-payments';
+import { TitledCard } from '@/components/ui/card';
+import { NotFound } from '@/components/ui/not-found';
+import { Fact } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import type { DetailPaneProps } from '@/components/ui/split-view';
+import { useFormats } from '@/lib/hooks/use-formats';
+import { useTenantDetails } from '@/lib/hooks/use-tenants';
+
+import { TenantActions } from './tenant-actions';
+import { TenantOverview } from './tenant-overview';
+
+export function TenantDetail({ id, onDeleted }: DetailPaneProps) {
+  const { t } = useTranslation();
+  const { money, dates } = useFormats();
+  const tenant = useTenantDetails(id);
+  if (!tenant) return <NotFound />;
+  const { leaseStart, leaseEnd, monthlyRent, deposit, phone, email } = tenant;
+
+  return (
+    <Screen actions={!tenant.deletedOn && <TenantActions tenant={tenant} onDeleted={onDeleted} />}>
+      <TenantOverview tenant={tenant} />
+      <TenantPayments tenantId={id} />
+      <TitledCard title={t('tenants.lease')} icon="key-outline">
+        <Fact label={t('properties.property')} value={tenant.propertyName} />
+        <Fact label={t('tenants.monthlyRent')} value={money.format(monthlyRent)} />
+        <Fact label={t('tenants.leaseStart')} value={dates.day(leaseStart)} />
+        <Fact
+          label={t('tenants.leaseEnd')}
+          value={leaseEnd ? dates.day(leaseEnd) : t('tenants.monthToMonth')}
+        />
+        {deposit !== null && <Fact label={t('tenants.deposit')} value={money.format(deposit)} />}
+      </TitledCard>
+      {(phone !== null || email !== null) && (
+        <TitledCard title={t('tenants.contact')} icon="person-outline">
+          <Fact label={t('tenants.phone')} value={phone} />
+          <Fact label={t('tenants.email')} value={email} />
+        </TitledCard>
+      )}
+    </Screen>
+  );
+}
