@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Services } from '@/lib/services/services';
+
+import { DevButton, styles } from './controls';
+import { PortfolioControls } from './portfolio-controls';
+
+export type DevMenuProps = { services: Services; relaunch: () => void };
+
+/** A strip below the app, so that it covers none of the app's controls. */
+export function DevMenu(props: DevMenuProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View testID="dev-menu" style={[styles.strip, { paddingBottom: bottom }]}>
+      <DevButton label="Dev menu" onPress={() => setIsOpen(!isOpen)} />
+      {isOpen && (
+        <ScrollView style={styles.panel}>
+          <PortfolioControls {...props} />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
