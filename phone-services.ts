@@ -1,14 +1,21 @@
 import { SystemDateInput } from '@/components/ui/form/system-date-input';
 import { openPhoneDatabase } from '@/lib/services/database';
+import { phoneFiles } from '@/lib/services/files';
 import { phoneHaptics } from '@/lib/services/haptics';
+import { phoneLinks } from '@/lib/services/links';
+import { createPhoneBilling } from '@/lib/services/phone-billing';
 import { readPhoneRegion } from '@/lib/services/region';
 import { focusPhoneScreenReader } from '@/lib/services/screen-reader';
 import type { Services } from '@/lib/services/services';
+import { storeBilling } from '@/modules/store-billing';
 
 export const createPhoneServices = (): Services => ({
   openDatabase: openPhoneDatabase,
   region: readPhoneRegion(),
   haptics: phoneHaptics,
   focusScreenReader: focusPhoneScreenReader,
+  billing: createPhoneBilling(storeBilling),
+  links: phoneLinks,
+  files: phoneFiles,
   DateInput: SystemDateInput,
 });

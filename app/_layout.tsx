@@ -1,6 +1,7 @@
 import '@/lib/i18n';
 
 import { AppFrame } from '@/components/shell/app-frame';
+import { BackgroundWork } from '@/components/shell/background-work';
 import { BooksProvider } from '@/components/shell/books-provider';
 import { MainStack } from '@/components/shell/main-stack';
 import { OverlayHost } from '@/components/shell/overlay-host';
@@ -19,6 +20,7 @@ export default function RootLayout() {
           <MainStack />
         </OverlayHost>
         <ToastHost />
+        <BackgroundWork />
       </BooksProvider>
     </AppFrame>
   );

@@ -1,15 +1,11 @@
 import { Suspense, use, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Root } from '@/root';
 
 import { DevMenu } from './menu/dev-menu';
-
-async function createDevServices() {
-  if (Platform.OS === 'web') return (await import('./browser/services')).createBrowserServices();
-  return (await import('@/phone-services')).createPhoneServices();
-}
+import { createDevServices } from './services';
 
 const servicesReady = createDevServices();
 

@@ -25,6 +25,15 @@ export default function MoreScreen() {
           onPress={() => router.push('/tenants')}
         />
       </MenuGroup>
+      <MenuGroup title={t('more.groups.app')}>
+        <MenuRow
+          icon="settings"
+          tone="muted"
+          title={t('settings.title')}
+          caption={t('more.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      </MenuGroup>
     </Screen>
   );
 }

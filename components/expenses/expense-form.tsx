@@ -36,7 +36,10 @@ export function ExpenseForm({ expense, propertyId }: { expense?: Expense; proper
   function leave(date: Day) {
     // The list behind is probably on this month, where the expense would seem to be missing.
     if (monthOf(date) !== monthOf(today)) {
-      showToast({ message: t('expenses.savedIn', { month: dates.month(monthOf(date)) }) });
+      showToast({
+        kind: 'success',
+        message: t('expenses.savedIn', { month: dates.month(monthOf(date)) }),
+      });
     }
     goBack();
   }

@@ -35,14 +35,10 @@ export function Onboarding() {
           <Logo size={56} />
         </Hero>
         <Card className="gap-4 p-4">
-          <SelectField
-            name="currency"
-            label={t('onboarding.currency')}
-            options={CURRENCY_OPTIONS}
-          />
+          <SelectField name="currency" label={t('settings.currency')} options={CURRENCY_OPTIONS} />
           <SelectField
             name="taxYearStartMonth"
-            label={t('onboarding.taxYearStart')}
+            label={t('settings.taxYearStart')}
             options={monthOptions(dates)}
           />
         </Card>

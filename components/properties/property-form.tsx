@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ProField } from '@/components/paywall/locks';
 import { TitledCard } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
@@ -51,12 +52,14 @@ export function PropertyForm({ property }: { property?: Property }) {
       </TitledCard>
       <TitledCard title={t('properties.rentSection')} icon="cash-outline">
         <TextField name="monthlyRent" label={t('properties.monthlyRent')} kind="amount" required />
-        <TextField
-          name="reminderDay"
-          label={t('properties.reminderDay')}
-          hint={t('properties.reminderDayHint')}
-          kind="number"
-        />
+        <ProField label={t('properties.reminderDay')} savedText={property?.reminderDay?.toString()}>
+          <TextField
+            name="reminderDay"
+            label={t('properties.reminderDay')}
+            hint={t('properties.reminderDayHint')}
+            kind="number"
+          />
+        </ProField>
         <TextField
           name="purchasePrice"
           label={t('properties.purchasePrice')}

@@ -13,6 +13,12 @@ const BRIEF_MS = 4000;
 /** Long enough to read a cause or reach for Undo. */
 const LONG_MS = 10_000;
 
+const ICONS = {
+  success: { name: 'checkmark-circle', color: 'success-text' },
+  info: { name: 'information-circle', color: 'info-text' },
+  error: { name: 'alert-circle', color: 'danger-text' },
+} as const;
+
 export function ToastHost() {
   const { t } = useTranslation();
   const { toast } = useToast();
@@ -20,22 +26,21 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, toast.isError || toast.action ? LONG_MS : BRIEF_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.kind === 'success' && !toast.action ? BRIEF_MS : LONG_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
-  const { message, isError, action } = toast;
+  const { message, kind, action } = toast;
   return (
     <Floating
       lift={TAB_BAR_SPACE + 8}
       className="max-w-md flex-row items-center gap-2.5 rounded-card py-1 pl-3.5 pr-1"
     >
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'danger-text' : 'success-text'}
-        size={20}
-      />
+      <Icon {...ICONS[kind]} size={20} />
       <Text role="alert" variant="detail" className="flex-1 py-2">
         {message}
       </Text>

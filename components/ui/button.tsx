@@ -1,9 +1,7 @@
 import { clsx } from 'clsx';
-import { ActivityIndicator } from 'react-native';
-
-import { usePalette } from '@/lib/hooks/use-palette';
 
 import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
@@ -29,7 +27,6 @@ export function Button({
   small,
   className,
 }: Props & { busy?: boolean; small?: boolean; className?: string }) {
-  const palette = usePalette();
   const { box, tone, color } = LOOKS[look];
   return (
     <Tappable
@@ -46,7 +43,7 @@ export function Button({
       )}
     >
       {busy ? (
-        <ActivityIndicator color={palette[color]} />
+        <Spinner color={color} />
       ) : (
         icon && <Icon name={icon} color={color} size={small ? 16 : 18} />
       )}

@@ -20,7 +20,7 @@ const MOST_WITHOUT_SEARCH = 12;
 
 export type PickerOption = { value: string; label: string; caption?: string };
 
-type Props = {
+export type PickerProps = {
   title: string;
   options: PickerOption[];
   value: string;
@@ -28,7 +28,7 @@ type Props = {
 };
 
 /** One choice among many, with a search once the list is long. */
-export function openPicker(props: Props) {
+export function openPicker(props: PickerProps) {
   openOverlay(
     props.options.length > MOST_WITHOUT_SEARCH ? (
       <SearchablePicker {...props} />
@@ -44,7 +44,7 @@ export function openPicker(props: Props) {
   );
 }
 
-function SearchablePicker(picker: Props) {
+function SearchablePicker(picker: PickerProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [search, setSearch] = useState('');
@@ -73,7 +73,7 @@ function SearchablePicker(picker: Props) {
   );
 }
 
-function OptionRow({ option, picker }: { option: PickerOption; picker: Props }) {
+function OptionRow({ option, picker }: { option: PickerOption; picker: PickerProps }) {
   const haptic = useHaptic();
   const isChosen = option.value === picker.value;
   return (

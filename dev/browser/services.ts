@@ -5,20 +5,24 @@ import type { Services } from '@/lib/services/services';
 
 import { loadBrowserDatabase } from './database';
 import { BrowserDateInput } from './date-input';
+import { loadBrowserFiles } from './files';
 
-const noHaptic = () => Promise.resolve();
+const doNothing = () => Promise.resolve();
 
-export async function createBrowserServices(): Promise<Services> {
+export async function createBrowserServices(): Promise<Omit<Services, 'billing'>> {
   const db = await loadBrowserDatabase();
+  const files = await loadBrowserFiles();
   return {
     openDatabase: () => db,
     region: readPhoneRegion(),
-    haptics: { selection: noHaptic, success: noHaptic, warning: noHaptic, error: noHaptic },
+    haptics: { selection: doNothing, success: doNothing, warning: doNothing, error: doNothing },
     focusScreenReader: (view) => {
       if (!(view instanceof HTMLElement)) return;
       view.tabIndex = -1;
       view.focus({ preventScroll: true });
     },
+    links: { open: async (url) => window.open(url), openSystemSettings: doNothing },
+    files,
     DateInput: BrowserDateInput,
   };
 }

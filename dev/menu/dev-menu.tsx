@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Services } from '@/lib/services/services';
-
+import type { DevServices } from '../services';
+import { BillingControls } from './billing-controls';
 import { DevButton, styles } from './controls';
 import { PortfolioControls } from './portfolio-controls';
 
-export type DevMenuProps = { services: Services; relaunch: () => void };
+export type DevMenuProps = { services: DevServices; relaunch: () => void };
 
 /** A strip below the app, so that it covers none of the app's controls. */
 export function DevMenu(props: DevMenuProps) {
@@ -19,6 +19,7 @@ export function DevMenu(props: DevMenuProps) {
       {isOpen && (
         <ScrollView style={styles.panel}>
           <PortfolioControls {...props} />
+          <BillingControls billing={props.services.billing} />
         </ScrollView>
       )}
     </View>

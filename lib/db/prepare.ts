@@ -10,6 +10,8 @@ const MIGRATIONS: string[] = Object.values(generated.migrations);
 /** Brings a freshly opened connection up to date and turns on its safeguards. */
 export function prepareDatabase(db: Database, migrations = MIGRATIONS) {
   db.all(sql`pragma journal_mode = wal`);
+  // A deleted tenant's details are then zeroed in the file, and not only unlinked.
+  db.all(sql`pragma secure_delete = on`);
   // With foreign keys on, a migration that rebuilds a table would delete that table's children.
   db.run(sql`pragma foreign_keys = off`);
   migrate(db, migrations);

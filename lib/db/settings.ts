@@ -12,3 +12,7 @@ export function createSettings(db: Database, input: Settings) {
     .onConflictDoNothing()
     .run();
 }
+
+export function setTaxYearStart(db: Database, taxYearStartMonth: number) {
+  db.update(settings).set({ taxYearStartMonth }).run();
+}

@@ -1,5 +1,8 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+/** Starts the key of everything read from the database. */
+export const BOOKS_KEY = 'books';
+
 export function createQueryClient() {
   const client: QueryClient = new QueryClient({
     defaultOptions: {
@@ -10,8 +13,8 @@ export function createQueryClient() {
     mutationCache: new MutationCache({
       // Hidden screens forget what they read, and read again when they come back into view.
       onSuccess: () => {
-        client.removeQueries({ type: 'inactive' });
-        return client.invalidateQueries();
+        client.removeQueries({ queryKey: [BOOKS_KEY], type: 'inactive' });
+        return client.invalidateQueries({ queryKey: [BOOKS_KEY] });
       },
     }),
   });

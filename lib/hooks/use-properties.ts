@@ -1,12 +1,17 @@
 import {
+  countProperties,
   countPropertyRecords,
   deleteProperty,
   getFirstPropertyId,
   getProperty,
   listProperties,
   listPropertyNames,
+  type PropertyInput,
   saveProperty,
 } from '@/lib/db/properties';
+import { canAddProperty, FREE_PROPERTY_LIMIT } from '@/lib/rules/limits';
+import { Refusal } from '@/lib/rules/refusal';
+import { useEntitlement } from '@/lib/stores/entitlement';
 
 import { useDatabase } from './use-database';
 import { useRead } from './use-read';
@@ -21,7 +26,18 @@ export const useFirstPropertyId = () => useRead(['firstProperty'], getFirstPrope
 export const usePropertyDetails = (id: string) =>
   useRead(['property', id], (db, today) => getProperty(db, id, today));
 
-export const useSaveProperty = () => useWrite(saveProperty);
+export const useCanAddProperty = () =>
+  canAddProperty(useEntitlement(), useRead(['propertyCount'], countProperties).all);
+
+export function useSaveProperty() {
+  const entitlement = useEntitlement();
+  return useWrite((db, input: PropertyInput, today) => {
+    if (!input.id && !canAddProperty(entitlement, countProperties(db, today).all)) {
+      throw new Refusal('paywall.propertyLimit', { limit: FREE_PROPERTY_LIMIT });
+    }
+    return saveProperty(db, input);
+  });
+}
 
 export const useRemoveProperty = () => useWrite(deleteProperty);
 

@@ -5,6 +5,7 @@ import type { Database } from '@/lib/db/database';
 import type { Day } from '@/lib/rules/calendar';
 import { useToday } from '@/lib/stores/today';
 
+import { BOOKS_KEY } from './query-client';
 import { useDatabase } from './use-database';
 
 /**
@@ -20,7 +21,7 @@ export function useRead<Data extends NonNullable<unknown> | null>(
   // Wrapped, because React Query treats a bare null as "nothing read yet" in places.
   const queryFn = () => ({ result: read(db, today) });
   const { data } = useQuery({
-    queryKey: [...key, today],
+    queryKey: [BOOKS_KEY, ...key, today],
     queryFn,
     initialData: queryFn,
     subscribed: useIsFocused(),

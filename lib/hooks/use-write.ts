@@ -11,7 +11,7 @@ import { useDatabase } from './use-database';
 import { useHaptic } from './use-haptic';
 
 export const reportFailedWrite = (error: Error) =>
-  showToast({ isError: true, message: t('common.notSaved', { cause: describeError(error) }) });
+  showToast({ kind: 'error', message: t('common.notSaved', { cause: describeError(error) }) });
 
 /** Runs one of the landlord's changes. Screens refresh after it, and a failure is shown. */
 export function useWrite<Input, Result>(

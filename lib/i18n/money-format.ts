@@ -22,6 +22,8 @@ export function createMoneyFormat(region: Region, currency: string) {
       .format(0)
       .replace(/\p{Nd}([.,٫]\p{Nd}+)?/u, '')
       .trim(),
+    /** A typical rent, for messages that show one. */
+    example: 1200 * 10 ** digits,
     // Adding zero turns -0, which would show its sign, into 0.
     format: (amount: MinorUnits) => formatter.format(amount / 10 ** digits + 0),
     /** The text that an amount field starts with. */

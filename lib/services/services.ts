@@ -2,8 +2,11 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { Database } from '@/lib/db/database';
 
+import type { Billing } from './billing';
 import type { DateInputProps } from './date-input';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
+import type { Links } from './links';
 import type { Region } from './region';
 import type { FocusScreenReader } from './screen-reader';
 
@@ -13,6 +16,9 @@ export type Services = {
   region: Region;
   haptics: Haptics;
   focusScreenReader: FocusScreenReader;
+  billing: Billing;
+  links: Links;
+  files: Files;
   DateInput: ComponentType<DateInputProps>;
 };
 

@@ -1,6 +1,7 @@
+import { useEntitlementStore } from './entitlement';
 import { usePreferences } from './preferences';
 
-export const savedStores = [usePreferences];
+export const savedStores = [usePreferences, useEntitlementStore];
 
 /** Launch waits for the saved stores, so that no screen first shows a default. */
 export async function loadStores() {

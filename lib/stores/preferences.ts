@@ -1,13 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Preferences } from '@/lib/validations/preferences';
 
-type Preferences = { appearance: 'system' | 'light' | 'dark'; hapticsOn: boolean };
+import { createSavedStore } from './saved-store';
 
-export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ appearance: 'system', hapticsOn: true }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const usePreferences = createSavedStore<Preferences>('preferences', {
+  appearance: 'system',
+  hapticsOn: true,
+});

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 type Toast = {
   message: string;
-  isError?: boolean;
+  kind: 'success' | 'info' | 'error';
   action?: { label: string; onPress: () => void };
 };
 

@@ -47,7 +47,7 @@ export const signedAmount = (money: MoneyFormat) =>
     const parsed = money.parse(text);
     if ('amount' in parsed) return parsed.amount;
     const message = t(`validation.${parsed.problem}`, {
-      example: money.toField(1200 * 10 ** money.digits),
+      example: money.toField(money.example),
       currency: money.currency,
       count: money.digits,
       max: MAX_WHOLE_DIGITS,

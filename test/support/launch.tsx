@@ -37,7 +37,7 @@ export async function launch({
   hideToast();
   setWindow(size);
 
-  const services = { ...createTestServices(db), ...standIns };
+  const services = { ...createTestServices(db, standIns.files), ...standIns };
   render(
     <ServicesContext value={services}>
       <ExpoRoot context={routes} location={url} />

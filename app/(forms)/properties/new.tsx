@@ -1,5 +1,11 @@
+import { FormGate } from '@/components/paywall/locks';
 import { PropertyForm } from '@/components/properties/property-form';
+import { useCanAddProperty } from '@/lib/hooks/use-properties';
 
 export default function NewPropertyScreen() {
-  return <PropertyForm />;
+  return (
+    <FormGate isAllowed={useCanAddProperty()}>
+      <PropertyForm />
+    </FormGate>
+  );
 }

@@ -1,22 +1,28 @@
+import { articles } from './articles';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { expenses } from './expenses';
 import { more } from './more';
 import { onboarding } from './onboarding';
+import { paywall } from './paywall';
 import { properties } from './properties';
 import { rent } from './rent';
+import { settings } from './settings';
 import { shell } from './shell';
 import { tenants } from './tenants';
 import { validation } from './validation';
 
 export const en = {
+  articles,
   common,
   dashboard,
   expenses,
   more,
   onboarding,
+  paywall,
   properties,
   rent,
+  settings,
   shell,
   tenants,
   validation,

@@ -1,0 +1,5 @@
+import { Article } from '@/components/settings/article';
+
+export default function TermsScreen() {
+  return <Article name="terms" />;
+}

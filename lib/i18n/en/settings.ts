@@ -1,0 +1,42 @@
+export const settings = {
+  title: 'Settings',
+  groups: {
+    books: 'Books',
+    appearance: 'Appearance',
+    subscription: 'Subscription',
+    data: 'Your data',
+    about: 'About',
+  },
+  currency: 'Currency',
+  taxYearStart: 'Tax year starts in',
+  changeCurrencyTitle: 'Change to {{currency}}?',
+  changeCurrencyMessage:
+    'Amounts keep their face value and nothing is converted: {{before}} becomes {{after}}.',
+  changeCurrency: 'Change currency',
+  wouldRound:
+    '{{currency}} has fewer decimals than some of your amounts, which would have to be rounded.',
+  theme: 'Theme',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  haptics: 'Haptics',
+  hapticsCaption: 'A light tap on choices and saves',
+  plans: { free: 'Doorbook Free', pro: 'Doorbook Pro' },
+  sources: {
+    none: 'See what Pro adds',
+    monthly: 'Monthly subscription',
+    yearly: 'Yearly subscription',
+    lifetime: 'Lifetime purchase',
+    legacy: 'Included with your earlier purchase of Doorbook',
+  },
+  lastChecked: 'Checked with the store on {{date}}',
+  manage: 'Manage subscription',
+  manageCaption: 'Change or cancel it in the store',
+  version: 'Version {{version}}',
+  deleteAll: 'Delete all data',
+  deleteAllCaption: 'Start again from nothing',
+  deleteAllTitle: 'Delete all data?',
+  deleteAllMessage:
+    "Every record, file and reminder on this device is erased. Your purchase is kept. This can't be undone.",
+  deleteWord: 'DELETE',
+  typeToConfirm: 'Type {{word}} to confirm',
+  deleteEverything: 'Delete everything',
+} as const;
