@@ -4,9 +4,11 @@ import { phoneFiles } from '@/lib/services/files';
 import { phoneHaptics } from '@/lib/services/haptics';
 import { phoneLinks } from '@/lib/services/links';
 import { createPhoneBilling } from '@/lib/services/phone-billing';
+import { printOnPhone } from '@/lib/services/printing';
 import { readPhoneRegion } from '@/lib/services/region';
 import { focusPhoneScreenReader } from '@/lib/services/screen-reader';
 import type { Services } from '@/lib/services/services';
+import { shareFromPhone } from '@/lib/services/sharing';
 import { storeBilling } from '@/modules/store-billing';
 
 export const createPhoneServices = (): Services => ({
@@ -17,5 +19,7 @@ export const createPhoneServices = (): Services => ({
   billing: createPhoneBilling(storeBilling),
   links: phoneLinks,
   files: phoneFiles,
+  share: shareFromPhone,
+  printToPdf: printOnPhone,
   DateInput: SystemDateInput,
 });

@@ -8,7 +8,7 @@ import { type Expense, expenses, properties } from './schema';
 /** A null property means general expenses alone; none at all means every expense. */
 export type ExpenseFilter = DayRange & { propertyId?: string | null };
 
-const matching = ({ from, to, propertyId }: ExpenseFilter) =>
+export const spentIn = ({ from, to, propertyId }: ExpenseFilter) =>
   and(
     between(expenses.date, from, to),
     propertyId === null ? isNull(expenses.propertyId) : eqIfSet(expenses.propertyId, propertyId),
@@ -20,7 +20,7 @@ export const listExpenses = (db: Database, filter: ExpenseFilter) =>
     .select({ ...getTableColumns(expenses), propertyName: properties.name })
     .from(expenses)
     .leftJoin(properties, eq(properties.id, expenses.propertyId))
-    .where(matching(filter))
+    .where(spentIn(filter))
     .orderBy(desc(expenses.date))
     .all();
 
@@ -28,8 +28,20 @@ export const sumExpenses = (db: Database, filter: ExpenseFilter) =>
   db
     .select({ amount: total(expenses.amount) })
     .from(expenses)
-    .where(matching(filter))
+    .where(spentIn(filter))
     .get()?.amount ?? 0;
+
+export const sumExpensesByCategory = (db: Database, filter: ExpenseFilter) =>
+  db
+    .select({
+      propertyId: expenses.propertyId,
+      category: expenses.category,
+      amount: total(expenses.amount),
+    })
+    .from(expenses)
+    .where(spentIn(filter))
+    .groupBy(expenses.category, expenses.propertyId)
+    .all();
 
 export function getExpenseHistory(
   db: Database,

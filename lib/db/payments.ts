@@ -57,6 +57,11 @@ export const listMonthPayments = (db: Database, filter: MonthFilter, today: Day)
     worstFirst,
   );
 
+export const listPaymentsByProperty = (db: Database, filter: MonthFilter, today: Day) =>
+  selectPayments(db, inMonth(filter), today, {
+    orderBy: [alphabetical(properties.name), alphabetical(tenants.fullName)],
+  });
+
 export type HistoryFilter = { tenantId?: string; propertyId?: string; limit: number };
 
 /** Unpaid months first, then the newest. */

@@ -67,6 +67,9 @@ export const listPropertyNames = (db: Database) =>
     .orderBy(...soldLastThenByName)
     .all();
 
+export const getPropertyName = (db: Database, id: string) =>
+  db.select({ name: properties.name }).from(properties).where(eq(properties.id, id)).get()?.name;
+
 export const getFirstPropertyId = (db: Database) =>
   db
     .select({ id: properties.id })

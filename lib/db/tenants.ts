@@ -1,6 +1,7 @@
 import { and, between, eq, getTableColumns, gte, inArray, isNull, ne, or } from 'drizzle-orm';
 
 import type { Day, DayRange } from '@/lib/rules/calendar';
+import { groupBy } from '@/lib/rules/lists';
 import { sumOf } from '@/lib/rules/money';
 import { worstStatus } from '@/lib/rules/rent-status';
 
@@ -63,11 +64,8 @@ export const listPayers = (db: Database, { tenantId, propertyId }: PayerFilter) 
 export type Payer = ReturnType<typeof listPayers>[number];
 
 export function listTenants(db: Database, filter: TenantFilter, today: Day) {
-  const unbalanced = new Map<string, PaymentSummary[]>();
-  const inProperty = eqIfSet(payments.propertyId, filter.propertyId);
-  for (const payment of selectPayments(db, and(isUnbalanced, inProperty), today)) {
-    unbalanced.set(payment.tenantId, [...(unbalanced.get(payment.tenantId) ?? []), payment]);
-  }
+  const where = and(isUnbalanced, eqIfSet(payments.propertyId, filter.propertyId));
+  const unbalanced = groupBy(selectPayments(db, where, today), (payment) => payment.tenantId);
   return listTenantNames(db, filter).map((tenant) => ({
     ...tenant,
     ...standingOf(unbalanced.get(tenant.id) ?? []),

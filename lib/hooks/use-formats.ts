@@ -1,13 +1,12 @@
 import { createContext, use } from 'react';
 
-import type { DateFormat } from '@/lib/i18n/date-format';
-import type { MoneyFormat } from '@/lib/i18n/money-format';
+import type { Formats } from '@/lib/i18n/formats';
 
 /** Shared, because Intl formatters are slow to construct on Android. */
-export const FormatsContext = createContext<{ money: MoneyFormat; dates: DateFormat } | null>(null);
+export const FormatsContext = createContext<Formats | null>(null);
 
 export function useFormats() {
   const formats = use(FormatsContext);
-  if (!formats) throw new Error('useFormats needs FormatsProvider above it');
+  if (!formats) throw new Error('useFormats needs BooksProvider above it');
   return formats;
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   countProperties,
   countPropertyRecords,
@@ -20,6 +22,12 @@ import { useWrite } from './use-write';
 export const usePropertyList = () => useRead(['properties'], listProperties);
 
 export const usePropertyNames = () => useRead(['propertyNames'], listPropertyNames);
+
+/** The property that a list is narrowed to. It goes back to all when that one is deleted. */
+export function usePropertyFilter() {
+  const [chosenId, choose] = useState<string>();
+  return [usePropertyNames().find(({ id }) => id === chosenId)?.id, choose] as const;
+}
 
 export const useFirstPropertyId = () => useRead(['firstProperty'], getFirstPropertyId);
 

@@ -13,13 +13,15 @@ export function createDateFormat(region: Region) {
   };
   const day = formatWith({ day: 'numeric', month: 'short', year: 'numeric' });
   const month = formatWith({ month: 'long', year: 'numeric' });
+  const shortMonth = formatWith({ month: 'short', year: 'numeric' });
   const monthName = formatWith({ month: 'long' });
   const shortMonthName = formatWith({ month: 'short' });
 
   return {
     day,
-    range: ({ from, to }: DayRange) => `${day(from)} – ${day(to)}`,
+    range: ({ from, to }: DayRange) => (from === to ? day(from) : `${day(from)} – ${day(to)}`),
     month: (value: Month) => month(`${value}-01`),
+    shortMonth: (value: Month) => shortMonth(`${value}-01`),
     monthName: (value: Month) => monthName(`${value}-01`),
     shortMonthName: (value: Month) => shortMonthName(`${value}-01`),
   };

@@ -30,6 +30,8 @@ export const shiftMonth = (month: Month, months: number) =>
 export const daysBetween = (from: Day, to: Day) =>
   differenceInCalendarDays(toDate(to), toDate(from));
 
+export const countDays = ({ from, to }: DayRange) => daysBetween(from, to) + 1;
+
 export const monthRange = (month: Month): DayRange => ({
   from: `${month}-01`,
   to: toDay(lastDayOfMonth(toDate(month))),
@@ -46,3 +48,5 @@ export function listMonths(first: Month, last: Month): Month[] {
 export const earlier = (a: Day | Month, b: Day | Month) => (a < b ? a : b);
 
 export const later = (a: Day | Month, b: Day | Month) => (a > b ? a : b);
+
+export const compareDays = (a: Day, b: Day) => Number(a > b) - Number(a < b);

@@ -6,11 +6,15 @@ export type TenantStatus = (typeof TENANT_STATUSES)[number];
 export const DEFAULT_LEASE_REMINDER_DAYS = 30;
 export const MAX_LEASE_REMINDER_DAYS = 365;
 
-type Tenancy = { status: TenantStatus; leaseStart: Day; leaseEnd: Day | null };
+export type Tenancy = { status: TenantStatus; leaseStart: Day; leaseEnd: Day | null };
 
 /** Null for an active tenant, who is billed past the lease's end until they move out. */
-export const finalMonth = ({ status, leaseEnd }: Tenancy): Month | null =>
-  status === 'active' || leaseEnd === null ? null : monthOf(leaseEnd);
+export const lastDay = ({ status, leaseEnd }: Tenancy) => (status === 'active' ? null : leaseEnd);
+
+export function finalMonth(tenancy: Tenancy): Month | null {
+  const day = lastDay(tenancy);
+  return day && monthOf(day);
+}
 
 /** The months from `since` up to this one for which the tenancy owes rent. */
 export function monthsOwed(tenancy: Tenancy, since: Month, today: Day): Month[] {

@@ -7,8 +7,10 @@ import type { DateInputProps } from './date-input';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
+import type { PrintToPdf } from './printing';
 import type { Region } from './region';
 import type { FocusScreenReader } from './screen-reader';
+import type { Share } from './sharing';
 
 /** All that the app needs from the phone. An entry point hands these to `Root`. */
 export type Services = {
@@ -19,6 +21,8 @@ export type Services = {
   billing: Billing;
   links: Links;
   files: Files;
+  share: Share;
+  printToPdf: PrintToPdf;
   DateInput: ComponentType<DateInputProps>;
 };
 

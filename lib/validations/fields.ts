@@ -27,7 +27,10 @@ export const paragraph = textUpTo(MAX_NOTE_LENGTH).min(1, t('validation.required
 /** The id of a chosen record. */
 export const reference = z.string().min(1, t('validation.required'));
 
-export const day = z.string().date(t('validation.date'));
+export const day = z
+  .string()
+  .date(t('validation.date'))
+  .regex(/^(19|20|21)/, t('validation.year'));
 
 // Looser than zod's own check, which refuses addresses with accents.
 export const email = line.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, t('validation.email'));

@@ -15,6 +15,12 @@ export function createTestServices(db, files = createMemoryFiles()) {
     billing: createBillingFake(),
     links: { open: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
     files,
+    share: jest.fn(async () => {}),
+    printToPdf: async (html) => {
+      const uri = files.cacheUri('Print/printed.pdf');
+      files.write(uri, Buffer.from(html));
+      return uri;
+    },
     DateInput: SystemDateInput,
   };
 }

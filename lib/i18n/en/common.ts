@@ -30,6 +30,7 @@ export const common = {
   notSaved: "That wasn't saved. {{cause}}",
   unexpected: 'Something went wrong ({{cause}}). Try again.',
   storageFull: 'This device is out of storage. Free some space and try again.',
+  keepOpen: 'Keep Doorbook open until this finishes.',
   loading: 'Loading',
   noAppForLink: 'No app on this device can open that.',
   recordGone: 'That record has been deleted.',

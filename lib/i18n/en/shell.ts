@@ -3,6 +3,7 @@ export const shell = {
     dashboard: 'Dashboard',
     properties: 'Properties',
     expenses: 'Expenses',
+    reports: 'Reports',
     more: 'More',
   },
   notFoundTitle: "That isn't here",

@@ -11,6 +11,7 @@ export const validation = {
   amountPositive: 'Amount must be greater than 0',
   rentPositive: 'Rent must be greater than 0',
   date: 'Choose a date',
+  year: 'Choose a date from 1900 to 2199',
   email: 'Enter an email address, like name@example.com',
   phone: 'Enter a phone number, like +1 202 555 0100',
 } as const;

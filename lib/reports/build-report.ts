@@ -1,0 +1,26 @@
+import type { ReportRequest } from '@/lib/validations/report';
+
+import { buildExpensesReport } from './expenses';
+import { buildReceipt, buildRentReceived } from './rent-received';
+import { buildRentRoll } from './rent-roll';
+import type { Report } from './report';
+import type { ReportContext } from './scope';
+import { buildStatement } from './statement';
+import { buildTaxSummary } from './tax-summary';
+
+export async function buildReport(context: ReportContext, request: ReportRequest): Promise<Report> {
+  switch (request.type) {
+    case 'rentRoll':
+      return buildRentRoll(context, request);
+    case 'expenses':
+      return buildExpensesReport(context, request);
+    case 'rentReceived':
+      return buildRentReceived(context, request);
+    case 'taxSummary':
+      return buildTaxSummary(context, request);
+    case 'statement':
+      return buildStatement(context, request);
+    case 'receipt':
+      return buildReceipt(context, request.instalmentId);
+  }
+}
