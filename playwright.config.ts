@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from './dev/find-chromium';
 
 const port = process.env.E2E_PORT ?? '8099';
 
@@ -16,7 +17,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Chicago',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: {
     command: `npm run dev -- --port ${port}`,

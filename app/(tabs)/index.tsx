@@ -5,6 +5,7 @@ import { LateTenants } from '@/components/dashboard/late-tenants';
 import { LeaseEnds } from '@/components/dashboard/lease-ends';
 import { MonthFigures } from '@/components/dashboard/month-figures';
 import { QuickAddButton } from '@/components/dashboard/quick-add-button';
+import { TwelveMonthChart } from '@/components/dashboard/twelve-month-chart';
 import { useAddPropertyAction } from '@/components/properties/use-add-property-action';
 import { RentTotalsCard } from '@/components/rent/rent-totals-card';
 import { Columns } from '@/components/ui/columns';
@@ -13,12 +14,14 @@ import { RiseIn } from '@/components/ui/motion';
 import { Screen } from '@/components/ui/screen';
 import { useDashboardFigures } from '@/lib/hooks/use-dashboard';
 import { useFormats } from '@/lib/hooks/use-formats';
+import { useCanUsePro } from '@/lib/stores/entitlement';
 
 export default function DashboardScreen() {
   const { t } = useTranslation();
   const { dates } = useFormats();
   const dashboard = useDashboardFigures();
   const addProperty = useAddPropertyAction();
+  const canUsePro = useCanUsePro();
   const hasProperties = dashboard.properties.all > 0;
 
   return (
@@ -59,8 +62,13 @@ export default function DashboardScreen() {
             <RiseIn order={2}>
               <MonthFigures dashboard={dashboard} />
             </RiseIn>
-            {hasProperties && (
+            {hasProperties && canUsePro && (
               <RiseIn order={3}>
+                <TwelveMonthChart />
+              </RiseIn>
+            )}
+            {hasProperties && (
+              <RiseIn order={4}>
                 <LeaseEnds tenants={dashboard.leaseEnds} />
               </RiseIn>
             )}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ProBadge } from '@/components/paywall/locks';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Screen } from '@/components/ui/screen';
 import { MenuGroup } from '@/components/ui/section';
@@ -23,6 +24,22 @@ export default function MoreScreen() {
           title={t('tenants.title')}
           caption={t('more.tenants')}
           onPress={() => router.push('/tenants')}
+        />
+      </MenuGroup>
+      <MenuGroup title={t('more.groups.figures')}>
+        <MenuRow
+          icon="bar-chart"
+          title={t('figures.cashFlow')}
+          caption={t('more.cashFlow')}
+          badge={<ProBadge />}
+          onPress={() => router.push('/cash-flow')}
+        />
+        <MenuRow
+          icon="trending-up"
+          title={t('figures.performance')}
+          caption={t('more.performance')}
+          badge={<ProBadge />}
+          onPress={() => router.push('/performance')}
         />
       </MenuGroup>
       <MenuGroup title={t('more.groups.app')}>

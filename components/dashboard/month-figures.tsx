@@ -6,7 +6,11 @@ import { openTab } from '@/components/ui/navigation';
 import type { Dashboard } from '@/lib/db/dashboard';
 import { useFormats } from '@/lib/hooks/use-formats';
 
-export function MonthFigures({ dashboard: { cashFlow, properties } }: { dashboard: Dashboard }) {
+export function MonthFigures({
+  dashboard: { month, cashFlow, properties },
+}: {
+  dashboard: Dashboard;
+}) {
   const { t } = useTranslation();
   const { money } = useFormats();
   return (
@@ -17,7 +21,7 @@ export function MonthFigures({ dashboard: { cashFlow, properties } }: { dashboar
         label={t('dashboard.received')}
         value={money.format(cashFlow.income)}
         caption={t('dashboard.thisMonth')}
-        onPress={() => router.push('/rent')}
+        onPress={() => router.push(`/cash-flow/${month}`)}
       />
       <FigureCard
         icon="receipt"
@@ -34,7 +38,7 @@ export function MonthFigures({ dashboard: { cashFlow, properties } }: { dashboar
         value={money.format(cashFlow.net)}
         tone={cashFlow.net < 0 ? 'danger' : 'ink'}
         caption={t('dashboard.thisMonth')}
-        onPress={() => router.push('/rent')}
+        onPress={() => router.push(`/cash-flow/${month}`)}
       />
       <FigureCard
         icon="business"

@@ -1,7 +1,8 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/button';
+import { openReport } from '@/components/reports/open-report';
+import { Button, IconButton } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
@@ -56,7 +57,7 @@ export function EditPaymentForm({ payment }: { payment: PaymentDetails }) {
         />
         <TextField name="note" label={t('rent.monthNote')} />
       </TitledCard>
-      {instalments.fields.map(({ key }, index) => (
+      {instalments.fields.map(({ key, id }, index) => (
         <TitledCard
           key={key}
           title={t('rent.instalment', { number: index + 1 })}
@@ -65,11 +66,19 @@ export function EditPaymentForm({ payment }: { payment: PaymentDetails }) {
             <IconButton
               label={t('rent.removeInstalment', { number: index + 1 })}
               icon="trash-outline"
+              look="quiet"
               onPress={() => instalments.remove(index)}
             />
           }
         >
           <InstalmentFields prefix={`instalments.${index}.`} />
+          <Button
+            label={t('reports.receipt')}
+            icon="document-text-outline"
+            look="outline"
+            small
+            onPress={() => openReport({ type: 'receipt', instalmentId: id })}
+          />
         </TitledCard>
       ))}
     </FormScreen>

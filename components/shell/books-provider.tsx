@@ -7,8 +7,7 @@ import { useCatchUp } from '@/lib/hooks/use-catch-up';
 import { DatabaseContext } from '@/lib/hooks/use-database';
 import { FormatsContext } from '@/lib/hooks/use-formats';
 import { useSettings } from '@/lib/hooks/use-settings';
-import { createDateFormat } from '@/lib/i18n/date-format';
-import { createMoneyFormat } from '@/lib/i18n/money-format';
+import { createFormats } from '@/lib/i18n/formats';
 import { suggestedCurrency } from '@/lib/rules/currencies';
 import { useServices } from '@/lib/services/services';
 
@@ -36,9 +35,6 @@ function CaughtUp({ children }: PropsWithChildren) {
 function FormatsProvider({ children }: PropsWithChildren) {
   const { region } = useServices();
   const currency = useSettings()?.currency ?? suggestedCurrency(region.currency);
-  const formats = useMemo(
-    () => ({ money: createMoneyFormat(region, currency), dates: createDateFormat(region) }),
-    [region, currency],
-  );
+  const formats = useMemo(() => createFormats(region, currency), [region, currency]);
   return <FormatsContext value={formats}>{children}</FormatsContext>;
 }

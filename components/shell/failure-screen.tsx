@@ -12,7 +12,7 @@ export function FailureScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
     <AppFrame>
-      <Page isForm>
+      <Page withoutRail>
         <ScrollView contentContainerClassName="grow justify-center p-4">
           <View className="w-full max-w-readable self-center">
             <EmptyState

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
-import { closeOverlay, useOverlay } from '@/lib/stores/overlay';
+import { dismissOverlay, useOverlay } from '@/lib/stores/overlay';
 
 /**
  * Draws the open sheet or dialog above its children. The app presents no native modal, so nothing
@@ -14,7 +14,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeOverlay();
+      dismissOverlay();
       return true;
     });
     return () => subscription.remove();
@@ -26,7 +26,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
         {children}
       </View>
       {isOpen && (
-        <View key={key} onAccessibilityEscape={closeOverlay} className="absolute inset-0">
+        <View key={key} onAccessibilityEscape={dismissOverlay} className="absolute inset-0">
           {content}
         </View>
       )}

@@ -9,7 +9,7 @@ import { Floating } from '@/components/ui/floating';
 import { Icon } from '@/components/ui/icon';
 import { Logo } from '@/components/ui/logo';
 import { openTab } from '@/components/ui/navigation';
-import { RAIL_WIDTH } from '@/components/ui/page';
+import { FORMS_GROUP, RAIL_WIDTH } from '@/components/ui/page';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useHaptic } from '@/lib/hooks/use-haptic';
@@ -19,6 +19,7 @@ const TABS = [
   { name: 'dashboard', path: '/', icon: 'home' },
   { name: 'properties', path: '/properties', icon: 'business' },
   { name: 'expenses', path: '/expenses', icon: 'receipt' },
+  { name: 'reports', path: '/reports', icon: 'document-text' },
   { name: 'more', path: '/more', icon: 'grid' },
 ] as const;
 
@@ -30,7 +31,7 @@ export function TabNavigation() {
   const { top, left } = useSafeAreaInsets();
   const [group] = useSegments();
   const current = useCurrentTab();
-  if (group === '(forms)') return null;
+  if (group === FORMS_GROUP) return null;
 
   const buttons = TABS.map((tab) => (
     <TabButton key={tab.name} tab={tab} isCurrent={tab === current} />
@@ -90,7 +91,7 @@ function TabButton({ tab, isCurrent }: { tab: Tab; isCurrent: boolean }) {
         color={isCurrent ? 'on-fill' : 'muted-text'}
         size={19}
       />
-      <Text variant="tab" tone={isCurrent ? 'onFill' : 'muted'} allowFontScaling={false}>
+      <Text variant="tiny" tone={isCurrent ? 'onFill' : 'muted'} allowFontScaling={false}>
         {label}
       </Text>
     </Tappable>

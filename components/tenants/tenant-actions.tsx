@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { openReport } from '@/components/reports/open-report';
 import { MoreButton } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/dialog';
 import type { TenantDetails } from '@/lib/db/tenants';
 import { useRemoveTenant } from '@/lib/hooks/use-tenants';
+import { earlier, monthOf, monthRange } from '@/lib/rules/calendar';
+import { useToday } from '@/lib/stores/today';
 
 export function TenantActions({
   tenant,
@@ -15,7 +18,16 @@ export function TenantActions({
   onDeleted: () => void;
 }) {
   const { t } = useTranslation();
+  const today = useToday();
   const removeTenant = useRemoveTenant();
+
+  const openStatement = () =>
+    openReport({
+      type: 'statement',
+      tenantId: tenant.id,
+      from: monthRange(monthOf(earlier(tenant.leaseStart, today))).from,
+      to: monthRange(monthOf(today)).to,
+    });
 
   const confirmDelete = () =>
     askToConfirm({
@@ -35,6 +47,11 @@ export function TenantActions({
       <MoreButton
         title={tenant.fullName}
         actions={[
+          {
+            label: t('reports.types.statement.title'),
+            icon: 'document-text-outline',
+            onPress: openStatement,
+          },
           {
             label: t('tenants.openProperty'),
             icon: 'home-outline',

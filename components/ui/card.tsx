@@ -43,7 +43,7 @@ export function TitledCard({ title, icon, trailing, children }: TitledCardProps)
         <Text role="heading" variant="heading" className="flex-1">
           {title}
         </Text>
-        {trailing}
+        {trailing && <View className="-my-3 -mr-2">{trailing}</View>}
       </View>
       {children}
     </Card>

@@ -1,8 +1,13 @@
+import { clsx } from 'clsx';
+import { useRoute } from 'expo-router';
 import { createContext, type PropsWithChildren, use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTablet } from '@/lib/hooks/use-is-tablet';
+
+/** The routes that have no tab bar or side rail. */
+export const FORMS_GROUP = '(forms)';
 
 export const PAGE_MARGIN = 16;
 export const RAIL_WIDTH = 96;
@@ -12,10 +17,11 @@ export const TAB_BAR_SPACE = 76;
 /** Which half of a tablet's split view a screen is in, if any. */
 export const PaneContext = createContext<'list' | 'detail' | null>(null);
 
-/** Keeps a screen clear of the status bar, the notch and, unless it is a form, the side rail. */
-export function Page({ isForm, children }: PropsWithChildren<{ isForm?: boolean }>) {
+/** Keeps a screen clear of the status bar, the notch and the side rail. */
+export function Page({ withoutRail, children }: PropsWithChildren<{ withoutRail?: boolean }>) {
+  const isForm = useRoute().name.startsWith(FORMS_GROUP);
   const { top, left, right } = useSafeAreaInsets();
-  const hasRail = useIsTablet() && !isForm;
+  const hasRail = useIsTablet() && !isForm && !withoutRail;
   const isInsidePage = use(PaneContext) !== null;
   const padding = {
     paddingTop: top,
@@ -34,4 +40,13 @@ export function useScrollPadding() {
   const { bottom } = useSafeAreaInsets();
   const tabBarSpace = useIsTablet() ? 0 : TAB_BAR_SPACE;
   return { padding: PAGE_MARGIN, paddingBottom: PAGE_MARGIN + bottom + tabBarSpace };
+}
+
+/** Centres a page's cards at a readable width, or a wide one for columns and tables. */
+export function PageColumn({ wide, children }: PropsWithChildren<{ wide?: boolean }>) {
+  return (
+    <View className={clsx('w-full gap-3 self-center', wide ? 'max-w-page' : 'max-w-readable')}>
+      {children}
+    </View>
+  );
 }

@@ -1,8 +1,7 @@
-import { clsx } from 'clsx';
 import type { PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { Page, useScrollPadding } from './page';
+import { Page, PageColumn, useScrollPadding } from './page';
 import { type HeaderProps, ScreenHeader } from './screen-header';
 
 /** A scrolling page of cards. `wide` is for one that lays itself out in columns on a tablet. */
@@ -14,10 +13,10 @@ export function Screen({
   return (
     <Page>
       <ScrollView contentContainerStyle={useScrollPadding()} keyboardShouldPersistTaps="handled">
-        <View className={clsx('w-full gap-3 self-center', wide ? 'max-w-page' : 'max-w-readable')}>
+        <PageColumn wide={wide}>
           <ScreenHeader {...header} />
           {children}
-        </View>
+        </PageColumn>
       </ScrollView>
     </Page>
   );

@@ -14,7 +14,7 @@ const VARIANTS = {
   badge: 'font-semibold text-[12px]',
   caption: 'font-regular text-[12px] leading-[16px]',
   overline: 'font-semibold text-[12px] uppercase tracking-[1px]',
-  tab: 'font-semibold text-[10px]',
+  tiny: 'font-semibold text-[10px]',
 };
 
 const TONES = {

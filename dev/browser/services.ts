@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services/services';
 
 import { loadBrowserDatabase } from './database';
 import { BrowserDateInput } from './date-input';
+import { browserExports } from './exports';
 import { loadBrowserFiles } from './files';
 
 const doNothing = () => Promise.resolve();
@@ -23,6 +24,7 @@ export async function createBrowserServices(): Promise<Omit<Services, 'billing'>
     },
     links: { open: async (url) => window.open(url), openSystemSettings: doNothing },
     files,
+    ...browserExports(files),
     DateInput: BrowserDateInput,
   };
 }
