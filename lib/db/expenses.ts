@@ -3,7 +3,7 @@ import { and, between, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
 import type { DayRange } from '@/lib/rules/calendar';
 
 import { countRows, type Database, eqIfSet, total } from './database';
-import { type Expense, expenses, properties } from './schema';
+import { documents, expenses, properties } from './schema';
 
 /** A null property means general expenses alone; none at all means every expense. */
 export type ExpenseFilter = DayRange & { propertyId?: string | null };
@@ -54,5 +54,12 @@ export function getExpenseHistory(
   };
 }
 
-export const getExpense = (db: Database, id: string): Expense | null =>
-  db.select().from(expenses).where(eq(expenses.id, id)).get() ?? null;
+export const getExpense = (db: Database, id: string) =>
+  db
+    .select({ ...getTableColumns(expenses), receipt: documents })
+    .from(expenses)
+    .leftJoin(documents, eq(documents.id, expenses.documentId))
+    .where(eq(expenses.id, id))
+    .get() ?? null;
+
+export type ExpenseDetails = NonNullable<ReturnType<typeof getExpense>>;

@@ -1,15 +1,16 @@
-import { and, desc, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, ne, type SQL, sql } from 'drizzle-orm';
 
 import { type Day, later, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import { amountOwed, dueDate, rentStatus, worstFirst } from '@/lib/rules/rent-status';
 import { finalMonth } from '@/lib/rules/tenancy';
 
-import { alphabetical, countRows, type Database, eqIfSet } from './database';
+import { alphabetical, countRows, type Database, eqIfSet, NO_LIMIT } from './database';
 import { instalments, payments, properties, type Tenant, tenants } from './schema';
 
 export const isUnpaid = lt(payments.amountPaid, payments.amountDue);
 
-const NO_LIMIT = -1;
+/** Months that are exactly paid add nothing to a balance, and an index leaves them out. */
+export const isUnbalanced = ne(payments.amountPaid, payments.amountDue);
 
 /** The one way to read payments: each with its names, due date and today's status. */
 export function selectPayments(

@@ -3,7 +3,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { type Day, monthOf } from '@/lib/rules/calendar';
 
-import { alphabetical, countRows, type Database, mustExist, total } from './database';
+import { alphabetical, countRows, type Database, saveRow, total } from './database';
 import { rentCollected, rentDue } from './rent-totals';
 import {
   applicants,
@@ -96,13 +96,7 @@ export function countProperties(db: Database, today: Day) {
 
 export type PropertyInput = typeof properties.$inferInsert;
 
-/** Adds the property, or edits it when it has an id. */
-export function saveProperty(db: Database, { id, ...input }: PropertyInput) {
-  const saved = id
-    ? db.update(properties).set(input).where(eq(properties.id, id)).returning().get()
-    : db.insert(properties).values(input).returning().get();
-  return mustExist(saved).id;
-}
+export const saveProperty = (db: Database, input: PropertyInput) => saveRow(db, properties, input);
 
 /** What deleting the property would take with it. */
 export function countPropertyRecords(db: Database, id: string) {

@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, gte, inArray, isNull, ne, or } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, inArray, isNull, or } from 'drizzle-orm';
 
 import type { Day, DayRange } from '@/lib/rules/calendar';
 import { groupBy } from '@/lib/rules/lists';
@@ -6,16 +6,13 @@ import { sumOf } from '@/lib/rules/money';
 import { worstStatus } from '@/lib/rules/rent-status';
 
 import { alphabetical, type Database, eqIfSet } from './database';
-import { type PaymentSummary, selectPayments } from './payments';
+import { isUnbalanced, type PaymentSummary, selectPayments } from './payments';
 import { payments, properties, tenants } from './schema';
 
 export const isCurrent = inArray(tenants.status, ['active', 'notice']);
 
 export const isOccupying = (today: Day) =>
   and(isCurrent, or(isNull(tenants.leaseEnd), gte(tenants.leaseEnd, today)));
-
-/** Months that are exactly paid add nothing to a balance, and an index leaves them out. */
-const isUnbalanced = ne(payments.amountPaid, payments.amountDue);
 
 const standingOf = (unbalanced: PaymentSummary[]) => ({
   balance: sumOf(unbalanced, (payment) => payment.amountDue - payment.amountPaid),

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { t } from '@/lib/i18n';
 import type { Files } from '@/lib/services/files';
 
 import { EXPORTS_FOLDER } from './folders';
@@ -13,7 +14,7 @@ export function exportUri(files: Files, parts: string[], extension: string) {
     .map((part) => [...part].slice(0, MAX_PART_LENGTH).join(''))
     .flatMap((part) => part.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
     .join('-');
-  return files.cacheUri(`${EXPORTS_FOLDER}/${name}.${extension}`);
+  return files.cacheUri(`${EXPORTS_FOLDER}/${name || t('common.appName')}.${extension}`);
 }
 
 export function writeText(files: Files, uri: string, chunks: string[]) {

@@ -1,23 +1,27 @@
 import type { Files } from '@/lib/services/files';
 
+import { tidy } from './tidy';
+
 /** In the document folder, beside the database's own `SQLite` folder. */
 export const ATTACHMENTS_FOLDER = 'attachments';
 
+// In the cache.
 export const EXPORTS_FOLDER = 'exports';
 export const RESTORE_FOLDER = 'restore';
+const EXPO_PRINT_FOLDER = 'Print';
+const EXPO_PICKER_FOLDERS = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
-/** Ours, then those in which Expo's modules leave copies. */
-const CACHE_FOLDERS = [
-  EXPORTS_FOLDER,
-  RESTORE_FOLDER,
-  'Camera',
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-  'Print',
-];
-
-/** Runs at launch, since nothing tells the app when another has finished reading a shared file. */
-export function clearCachedFiles(files: Files) {
-  for (const folder of CACHE_FOLDERS) files.remove(files.cacheUri(folder));
+export function clearCacheFolders(files: Files, folders: string[]) {
+  for (const folder of folders) tidy(() => files.remove(files.cacheUri(folder)));
 }
+
+export const clearPickedFiles = (files: Files) => clearCacheFolders(files, EXPO_PICKER_FOLDERS);
+
+/** Not right after sharing, since nothing says when the other app has finished reading. */
+export const clearCachedFiles = (files: Files) =>
+  clearCacheFolders(files, [
+    EXPORTS_FOLDER,
+    RESTORE_FOLDER,
+    EXPO_PRINT_FOLDER,
+    ...EXPO_PICKER_FOLDERS,
+  ]);

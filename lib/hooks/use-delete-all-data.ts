@@ -8,12 +8,14 @@ import { useWrite } from './use-write';
 
 /** Leaves a fresh install, but for the entitlement. */
 export function useDeleteAllData() {
-  const { files } = useServices();
-  return useWrite<void, void>((db) => {
+  const { files, notifications } = useServices();
+  return useWrite<void, void>(async (db) => {
     deleteAllRecords(db);
     tidy(() => files.remove(files.documentUri(ATTACHMENTS_FOLDER)));
-    tidy(() => clearCachedFiles(files));
+    clearCachedFiles(files);
     tidy(() => eraseDeletedText(db));
     usePreferences.setState(usePreferences.getInitialState());
+    // Those still scheduled go when the reminder plan is next read, and is empty.
+    await Promise.allSettled([notifications.dismissDelivered()]);
   });
 }

@@ -8,7 +8,7 @@ import {
 } from '@/lib/db/expenses';
 
 import { useRead } from './use-read';
-import { useWrite } from './use-write';
+import { useWriteWithFiles } from './use-write-with-files';
 
 export const useExpenseList = (filter: ExpenseFilter) =>
   useRead(['expenses', filter], (db) => ({
@@ -24,6 +24,7 @@ export const useExpenseHistory = (propertyId: string, limit: number) =>
 export const useExpenseDetails = (id: string) =>
   useRead(['expense', id], (db) => getExpense(db, id));
 
-export const useSaveExpense = () => useWrite(saveExpense);
+export const useSaveExpense = () =>
+  useWriteWithFiles(saveExpense, ({ receipt }) => (receipt ? [receipt] : []));
 
-export const useRemoveExpense = () => useWrite(deleteExpense);
+export const useRemoveExpense = () => useWriteWithFiles(deleteExpense);

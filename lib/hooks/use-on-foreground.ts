@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Runs on mount and each time the app returns to the foreground. */
-export function useOnForeground(callback: () => void) {
+/** Runs on mount, each time the app returns to the foreground, and when `alsoOn` changes. */
+export function useOnForeground(callback: () => void, alsoOn?: unknown) {
   const onForeground = useEffectEvent(callback);
   useEffect(() => {
     onForeground();
@@ -10,5 +10,5 @@ export function useOnForeground(callback: () => void) {
       if (state === 'active') onForeground();
     });
     return () => subscription.remove();
-  }, []);
+  }, [alsoOn]);
 }

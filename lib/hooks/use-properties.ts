@@ -18,6 +18,7 @@ import { useEntitlement } from '@/lib/stores/entitlement';
 import { useDatabase } from './use-database';
 import { useRead } from './use-read';
 import { useWrite } from './use-write';
+import { useWriteWithFiles } from './use-write-with-files';
 
 export const usePropertyList = () => useRead(['properties'], listProperties);
 
@@ -47,7 +48,7 @@ export function useSaveProperty() {
   });
 }
 
-export const useRemoveProperty = () => useWrite(deleteProperty);
+export const useRemoveProperty = () => useWriteWithFiles(deleteProperty);
 
 /** Counts on demand, since only the confirmation to delete needs them. */
 export function useCountPropertyRecords() {

@@ -1,6 +1,7 @@
 import type { ReportRequest } from '@/lib/validations/report';
 
 import { buildExpensesReport } from './expenses';
+import { buildApplicantList, buildInspectionList, buildMaintenanceList } from './record-lists';
 import { buildReceipt, buildRentReceived } from './rent-received';
 import { buildRentRoll } from './rent-roll';
 import type { Report } from './report';
@@ -20,6 +21,12 @@ export async function buildReport(context: ReportContext, request: ReportRequest
       return buildTaxSummary(context, request);
     case 'statement':
       return buildStatement(context, request);
+    case 'inspections':
+      return buildInspectionList(context, request.propertyId);
+    case 'maintenance':
+      return buildMaintenanceList(context, request.propertyId);
+    case 'screening':
+      return buildApplicantList(context, request.propertyId);
     case 'receipt':
       return buildReceipt(context, request.instalmentId);
   }

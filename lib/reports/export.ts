@@ -9,7 +9,7 @@ import { toHtml } from './html';
 import { paperFor } from './printed-pages';
 import type { Report } from './report';
 
-export type ExportTools = Pick<Services, 'files' | 'printToPdf' | 'region'> & {
+export type ExportTools = Pick<Services, 'files' | 'pickers' | 'printToPdf' | 'region'> & {
   formats: Formats;
   pace: Pace;
 };

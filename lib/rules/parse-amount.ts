@@ -1,4 +1,5 @@
 import { type AmountNotation, MAX_WHOLE_DIGITS, type MinorUnits } from './money';
+import { toWesternDigits } from './text';
 
 type ParsedAmount =
   { amount: MinorUnits } | { problem: 'notAnAmount' | 'tooManyDecimals' | 'tooLarge' };
@@ -32,17 +33,10 @@ export function parseAmount(
 }
 
 function toWesternNotation(text: string) {
-  return (
-    text
-      .normalize('NFKC')
-      // Arabic and Persian digits each start at a multiple of sixteen.
-      .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      .replace(/\p{Cf}/gu, '')
-      .replace(/٫/g, '.')
-      .replace(/[−–]/g, '-')
-      .replace(/[\s'’٬]+/g, ' ')
-      .replace(/ ?([.,]) ?/g, '$1')
-  );
+  return toWesternDigits(text)
+    .replace(/٫/g, '.')
+    .replace(/[\s'’٬]+/g, ' ')
+    .replace(/ ?([.,]) ?/g, '$1');
 }
 
 function stripCurrency(text: string, currency: string) {

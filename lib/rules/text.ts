@@ -17,3 +17,12 @@ export function initialsOf(name: string) {
 /** Joins the facts that are present into one caption. */
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
+
+/** Digits and dashes from any keyboard as plain ASCII, without the marks that pasting brings along. */
+export const toWesternDigits = (text: string) =>
+  text
+    .normalize('NFKC')
+    // Arabic and Persian digits each start at a multiple of sixteen.
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\p{Pd}−]/gu, '-')
+    .replace(/\p{Cf}/gu, '');

@@ -7,6 +7,9 @@ import type { DateInputProps } from './date-input';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Links } from './links';
+import type { Notifications } from './notifications';
+import type { PdfPreviewProps } from './pdf-preview';
+import type { Pickers } from './pickers';
 import type { PrintToPdf } from './printing';
 import type { Region } from './region';
 import type { FocusScreenReader } from './screen-reader';
@@ -23,6 +26,9 @@ export type Services = {
   files: Files;
   share: Share;
   printToPdf: PrintToPdf;
+  pickers: Pickers;
+  notifications: Notifications;
+  PdfPreview: ComponentType<PdfPreviewProps>;
   DateInput: ComponentType<DateInputProps>;
 };
 

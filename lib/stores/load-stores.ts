@@ -1,7 +1,8 @@
 import { useEntitlementStore } from './entitlement';
 import { usePreferences } from './preferences';
+import { useReminderPermission } from './reminder-permission';
 
-export const savedStores = [usePreferences, useEntitlementStore];
+export const savedStores = [usePreferences, useEntitlementStore, useReminderPermission];
 
 /** Launch waits for the saved stores, so that no screen first shows a default. */
 export async function loadStores() {

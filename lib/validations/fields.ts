@@ -45,6 +45,8 @@ export const wholeNumber = (min: number, max: number, message: string) =>
     .transform(Number)
     .pipe(z.number().min(min, message).max(max, message));
 
+export const score = wholeNumber(0, 100, t('validation.score'));
+
 export const signedAmount = (money: MoneyFormat) =>
   line.transform((text, context) => {
     const parsed = money.parse(text);

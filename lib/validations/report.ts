@@ -14,6 +14,10 @@ export const rangeSchema = z
 export const reportRequestSchema = z.union([
   z.object({ type: z.enum(RANGE_REPORTS), propertyId: reference.optional() }).and(rangeSchema),
   z.object({ type: z.literal('statement'), tenantId: reference }).and(rangeSchema),
+  z.object({
+    type: z.enum(['inspections', 'maintenance', 'screening']),
+    propertyId: reference.optional(),
+  }),
   z.object({ type: z.literal('receipt'), instalmentId: reference }),
 ]);
 

@@ -3,9 +3,13 @@ import { z } from 'zod';
 import type { Tenant } from '@/lib/db/schema';
 import { t } from '@/lib/i18n';
 import type { MoneyFormat } from '@/lib/i18n/money-format';
-import { TENANT_STATUSES } from '@/lib/rules/tenancy';
+import {
+  DEFAULT_LEASE_REMINDER_DAYS,
+  MAX_LEASE_REMINDER_DAYS,
+  TENANT_STATUSES,
+} from '@/lib/rules/tenancy';
 
-import { amount, day, email, name, optional, phone, reference, rent } from './fields';
+import { amount, day, email, name, optional, phone, reference, rent, wholeNumber } from './fields';
 
 // Apart from the other fields, so that its messages show while those are still unfilled.
 const lease = z
@@ -28,6 +32,11 @@ export const tenantSchema = (money: MoneyFormat) =>
       email: optional(email),
       monthlyRent: rent(money),
       deposit: optional(amount(money)),
+      leaseReminderDays: wholeNumber(
+        0,
+        MAX_LEASE_REMINDER_DAYS,
+        t('tenants.leaseReminderRange', { max: MAX_LEASE_REMINDER_DAYS }),
+      ),
     })
     .and(lease);
 
@@ -43,4 +52,5 @@ export const toTenantFields = (tenant: Partial<Tenant>, money: MoneyFormat): Ten
   status: tenant.status ?? 'active',
   leaseStart: tenant.leaseStart ?? '',
   leaseEnd: tenant.leaseEnd ?? '',
+  leaseReminderDays: String(tenant.leaseReminderDays ?? DEFAULT_LEASE_REMINDER_DAYS),
 });

@@ -27,3 +27,5 @@ export const documents = sqliteTable(
     checkOneOf(table.type),
   ],
 );
+
+export type StoredFile = Pick<typeof documents.$inferSelect, 'fileUri' | 'mimeType' | 'sizeBytes'>;

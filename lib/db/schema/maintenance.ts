@@ -35,3 +35,5 @@ export const maintenanceRequests = sqliteTable(
     checkDay(table.closedOn),
   ],
 );
+
+export type MaintenanceRequest = typeof maintenanceRequests.$inferSelect;

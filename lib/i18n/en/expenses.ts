@@ -18,6 +18,9 @@ export const expenses = {
   date: 'Date',
   category: 'Category',
   vendor: 'Vendor',
+  receipt: 'Receipt',
+  addReceipt: 'Add receipt',
+  openReceipt: 'Open receipt',
   categories: {
     repairs: 'Repairs',
     insurance: 'Insurance',

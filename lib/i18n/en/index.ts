@@ -1,14 +1,20 @@
 import { articles } from './articles';
+import { attachments } from './attachments';
 import { common } from './common';
 import { dashboard } from './dashboard';
+import { documents } from './documents';
 import { expenses } from './expenses';
 import { figures } from './figures';
+import { inspections } from './inspections';
+import { maintenance } from './maintenance';
 import { more } from './more';
 import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { properties } from './properties';
+import { reminders } from './reminders';
 import { rent } from './rent';
 import { reports } from './reports';
+import { screening } from './screening';
 import { settings } from './settings';
 import { shell } from './shell';
 import { tenants } from './tenants';
@@ -16,16 +22,22 @@ import { validation } from './validation';
 
 export const en = {
   articles,
+  attachments,
   common,
   dashboard,
+  documents,
   expenses,
   figures,
+  inspections,
+  maintenance,
   more,
   onboarding,
   paywall,
   properties,
+  reminders,
   rent,
   reports,
+  screening,
   settings,
   shell,
   tenants,

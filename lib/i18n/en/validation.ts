@@ -10,6 +10,7 @@ export const validation = {
   notNegative: "Can't be less than 0",
   amountPositive: 'Amount must be greater than 0',
   rentPositive: 'Rent must be greater than 0',
+  score: 'Score must be 0–100',
   date: 'Choose a date',
   year: 'Choose a date from 1900 to 2199',
   email: 'Enter an email address, like name@example.com',

@@ -1,0 +1,107 @@
+import { strFromU8 } from 'fflate';
+
+import { listAttachmentPaths } from '@/lib/db/attachment-paths';
+import type { Database } from '@/lib/db/database';
+import { Refusal } from '@/lib/rules/refusal';
+import type { Files } from '@/lib/services/files';
+import type { PickedFile } from '@/lib/services/pickers';
+import type { Services } from '@/lib/services/services';
+import type { Attachment } from '@/lib/validations/attachment';
+
+import { exportUri } from './export-files';
+import { ATTACHMENTS_FOLDER } from './folders';
+import { tidy } from './tidy';
+
+export const PDF = 'application/pdf';
+export const JPEG = 'image/jpeg';
+
+const MAX_MEGABYTES = 20;
+export const MAX_ATTACHMENT_BYTES = MAX_MEGABYTES * 1024 * 1024;
+
+/** Enough to read a photographed page of small print. */
+const PHOTO_LONGEST_SIDE = 2400;
+
+/** Checks what the landlord picked. A photo is re-encoded, which shrinks it and drops its location. */
+export async function prepareAttachment(
+  picked: PickedFile,
+  { files, pickers }: Pick<Services, 'files' | 'pickers'>,
+): Promise<Attachment> {
+  const isPdf = startsLikePdf(files, picked.uri);
+  if (!isPdf && !picked.mimeType?.startsWith('image/')) throw new Refusal('attachments.wrongType');
+
+  const uri = isPdf
+    ? picked.uri
+    : await pickers.reencodePhoto(picked.uri, PHOTO_LONGEST_SIDE).catch(refuseImage);
+  const sizeBytes = files.sizeOf(uri) ?? 0;
+  if (sizeBytes > MAX_ATTACHMENT_BYTES)
+    throw new Refusal('attachments.tooLarge', { max: MAX_MEGABYTES });
+
+  const mimeType = isPdf ? PDF : JPEG;
+  return {
+    fileUri: `${ATTACHMENTS_FOLDER}/${files.uniqueName()}.${extensionOf(mimeType)}`,
+    mimeType,
+    sizeBytes,
+    pickedUri: uri,
+  };
+}
+
+export const storedPhoto = (fileUri: string, files: Files): Attachment => ({
+  fileUri,
+  mimeType: JPEG,
+  sizeBytes: files.sizeOf(files.documentUri(fileUri)) ?? 0,
+});
+
+/** A copy named after the document, since the stored file's own name means nothing to anyone. */
+export async function exportDocument(
+  { title, fileUri, mimeType }: Attachment & { title: string },
+  files: Files,
+) {
+  const uri = exportUri(files, [title], extensionOf(mimeType));
+  await files.copy(files.documentUri(fileUri), uri);
+  return { uri, mimeType };
+}
+
+const extensionOf = (mimeType: string) => (mimeType === PDF ? 'pdf' : 'jpg');
+
+function refuseImage(): never {
+  throw new Refusal('attachments.unreadableImage');
+}
+
+function startsLikePdf(files: Files, uri: string) {
+  const reader = files.openReader(uri);
+  try {
+    return strFromU8(reader.read(0, 1024), true).includes('%PDF-');
+  } finally {
+    reader.close();
+  }
+}
+
+/**
+ * Stores newly picked files, then writes their record. Whether or not that commits, the only files
+ * left afterwards are those that a row names.
+ */
+export async function writeWithFiles<Result>(
+  db: Database,
+  files: Files,
+  attachments: Attachment[],
+  write: () => Result,
+) {
+  try {
+    for (const { pickedUri, fileUri } of attachments) {
+      if (pickedUri) await files.copy(pickedUri, files.documentUri(fileUri));
+    }
+    return write();
+  } finally {
+    removeStrayAttachments(db, files);
+  }
+}
+
+export function removeStrayAttachments(db: Database, files: Files) {
+  tidy(() => {
+    const inUse = new Set(listAttachmentPaths(db));
+    for (const name of files.listNames(files.documentUri(ATTACHMENTS_FOLDER))) {
+      const path = `${ATTACHMENTS_FOLDER}/${name}`;
+      if (!inUse.has(path)) files.remove(files.documentUri(path));
+    }
+  });
+}

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { removeStrayAttachments } from '@/lib/files/attachments';
+import { clearCachedFiles } from '@/lib/files/folders';
+import { useServices } from '@/lib/services/services';
+
+import { useDatabase } from './use-database';
+
+/** Sweeps up what was shared last time, and what a killed save or restore left behind. */
+export function useLaunchCleanup() {
+  const db = useDatabase();
+  const { files } = useServices();
+  useEffect(() => {
+    clearCachedFiles(files);
+    removeStrayAttachments(db, files);
+  }, [db, files]);
+}
