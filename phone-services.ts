@@ -1,9 +1,12 @@
+import { SystemPdfPreview } from '@/components/documents/system-pdf-preview';
 import { SystemDateInput } from '@/components/ui/form/system-date-input';
 import { openPhoneDatabase } from '@/lib/services/database';
 import { phoneFiles } from '@/lib/services/files';
 import { phoneHaptics } from '@/lib/services/haptics';
 import { phoneLinks } from '@/lib/services/links';
+import { createPhoneNotifications } from '@/lib/services/notifications';
 import { createPhoneBilling } from '@/lib/services/phone-billing';
+import { phonePickers } from '@/lib/services/pickers';
 import { printOnPhone } from '@/lib/services/printing';
 import { readPhoneRegion } from '@/lib/services/region';
 import { focusPhoneScreenReader } from '@/lib/services/screen-reader';
@@ -21,5 +24,8 @@ export const createPhoneServices = (): Services => ({
   files: phoneFiles,
   share: shareFromPhone,
   printToPdf: printOnPhone,
+  pickers: phonePickers,
+  notifications: createPhoneNotifications(),
+  PdfPreview: SystemPdfPreview,
   DateInput: SystemDateInput,
 });

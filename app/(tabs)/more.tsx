@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ProBadge } from '@/components/paywall/locks';
+import { FEATURE_ICONS, FEATURES } from '@/components/pro-records/features';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Screen } from '@/components/ui/screen';
 import { MenuGroup } from '@/components/ui/section';
@@ -42,7 +43,28 @@ export default function MoreScreen() {
           onPress={() => router.push('/performance')}
         />
       </MenuGroup>
+      <MenuGroup title={t('more.groups.records')}>
+        {FEATURES.map((feature) => (
+          <MenuRow
+            key={feature}
+            icon={FEATURE_ICONS[feature]}
+            tone="warning"
+            title={t(`${feature}.title`)}
+            caption={t(`more.${feature}`)}
+            badge={<ProBadge />}
+            onPress={() => router.push(`/${feature}`)}
+          />
+        ))}
+      </MenuGroup>
       <MenuGroup title={t('more.groups.app')}>
+        <MenuRow
+          icon="notifications"
+          tone="info"
+          title={t('reminders.title')}
+          caption={t('more.reminders')}
+          badge={<ProBadge />}
+          onPress={() => router.push('/reminders')}
+        />
         <MenuRow
           icon="settings"
           tone="muted"

@@ -7,7 +7,8 @@ import { DateField } from '@/components/ui/form/date-field';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import { goBack } from '@/components/ui/navigation';
-import { type Expense, EXPENSE_CATEGORIES } from '@/lib/db/schema';
+import type { ExpenseDetails } from '@/lib/db/expenses';
+import { EXPENSE_CATEGORIES } from '@/lib/db/schema';
 import { useRemoveExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
@@ -17,13 +18,20 @@ import { useToday } from '@/lib/stores/today';
 import { expenseSchema } from '@/lib/validations/expense';
 
 import { CATEGORY_ICONS } from './category-icons';
+import { ReceiptField } from './receipt-field';
 
-export function ExpenseForm({ expense, propertyId }: { expense?: Expense; propertyId?: string }) {
+export function ExpenseForm({
+  expense,
+  propertyId,
+}: {
+  expense?: ExpenseDetails;
+  propertyId?: string;
+}) {
   const { t } = useTranslation();
   const { money, dates } = useFormats();
   const today = useToday();
   const saveExpense = useSaveExpense();
-  const { initial, options } = usePropertyChoice(propertyId);
+  const { initial, optionsOrGeneral } = usePropertyChoice(propertyId);
   const form = useZodForm(expenseSchema(money), {
     amount: money.toField(expense?.amount),
     category: expense?.category ?? 'repairs',
@@ -31,6 +39,7 @@ export function ExpenseForm({ expense, propertyId }: { expense?: Expense; proper
     date: expense?.date ?? today,
     vendor: expense?.vendor ?? '',
     note: expense?.note ?? '',
+    receipts: expense?.receipt ? [expense.receipt] : [],
   });
 
   function leave(date: Day) {
@@ -73,20 +82,18 @@ export function ExpenseForm({ expense, propertyId }: { expense?: Expense; proper
         <SelectField
           name="propertyId"
           label={t('properties.property')}
-          options={[
-            { value: '', label: t('expenses.general'), caption: t('expenses.generalHint') },
-            ...options,
-          ]}
+          options={optionsOrGeneral}
         />
         <DateField name="date" label={t('expenses.date')} required />
         <TextField name="vendor" label={t('expenses.vendor')} kind="name" />
         <TextField name="note" label={t('common.note')} kind="paragraph" />
+        <ReceiptField savedId={expense?.documentId} />
       </TitledCard>
     </FormScreen>
   );
 }
 
-function useExpenseDeletion(expense: Expense | undefined) {
+function useExpenseDeletion(expense: ExpenseDetails | undefined) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const removeExpense = useRemoveExpense();

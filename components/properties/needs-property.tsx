@@ -8,13 +8,13 @@ import { usePropertyNames } from '@/lib/hooks/use-properties';
 import { useAddPropertyAction } from './use-add-property-action';
 
 /** Holds back a form that could not be saved until there is a property. */
-export function NeedsProperty({ title, children }: PropsWithChildren<{ title: string }>) {
+export function NeedsProperty({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const addProperty = useAddPropertyAction();
   if (usePropertyNames().length > 0) return children;
 
   return (
-    <Screen title={title}>
+    <Screen>
       <EmptyState
         icon="home-outline"
         title={t('properties.neededTitle')}

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { MoreButton } from '@/components/ui/action-sheet';
-import { IconButton } from '@/components/ui/button';
-import { askToConfirm } from '@/components/ui/dialog';
+import { askToDelete } from '@/components/ui/dialog';
+import { RecordActions } from '@/components/ui/record-actions';
 import type { Property } from '@/lib/db/schema';
 import { useCountPropertyRecords, useRemoveProperty } from '@/lib/hooks/use-properties';
 
@@ -23,37 +22,24 @@ export function PropertyActions({
       .filter(({ count }) => count > 0)
       .map(({ kind, count }) => t(`properties.records.${kind}`, { count }))
       .join(', ');
-    askToConfirm({
+    askToDelete({
       title: t('properties.deleteTitle', { name: property.name }),
       message: records
         ? t('properties.deleteWithRecords', { records })
         : t('properties.deleteAlone'),
-      destructive: true,
-      confirm: {
-        label: t('common.delete'),
-        onPress: () => removeProperty.run(property.id, onDeleted),
-      },
+      onDelete: () => removeProperty.run(property.id, onDeleted),
     });
   }
 
   return (
-    <>
-      <IconButton
-        label={t('properties.edit')}
-        icon="create-outline"
-        onPress={() => router.push(`/properties/${property.id}/edit`)}
-      />
-      <MoreButton
-        title={property.name}
-        actions={[
-          {
-            label: t('properties.delete'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: confirmDelete,
-          },
-        ]}
-      />
-    </>
+    <RecordActions
+      edit={{
+        label: t('properties.edit'),
+        onPress: () => router.push(`/properties/${property.id}/edit`),
+      }}
+      title={property.name}
+      actions={[]}
+      remove={{ label: t('properties.delete'), onPress: confirmDelete }}
+    />
   );
 }

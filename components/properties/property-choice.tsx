@@ -7,15 +7,21 @@ import { joinFacts } from '@/lib/rules/text';
 
 /** The properties as choices, and the one a new record starts with: the one asked for, or the only. */
 export function usePropertyChoice(requestedId?: string | null) {
+  const { t } = useTranslation();
   const properties = usePropertyNames();
   const onlyProperty = properties.length === 1 ? properties[0] : undefined;
+  const options = properties.map(({ id, name, unitLabel, address1 }) => ({
+    value: id,
+    label: name,
+    caption: joinFacts(unitLabel, address1),
+  }));
   return {
     initial: properties.find(({ id }) => id === requestedId) ?? onlyProperty,
-    options: properties.map(({ id, name, unitLabel, address1 }): PickerOption => ({
-      value: id,
-      label: name,
-      caption: joinFacts(unitLabel, address1),
-    })),
+    options,
+    optionsOrGeneral: [
+      { value: '', label: t('expenses.general'), caption: t('expenses.generalHint') },
+      ...options,
+    ],
   };
 }
 

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { PropertyExpenses } from '@/components/expenses/property-expenses';
+import { ProSections } from '@/components/pro-records/property-sections';
+import { PermissionBanner } from '@/components/reminders/permission-banner';
 import { PropertyPayments } from '@/components/rent/property-payments';
 import { PropertyTenants } from '@/components/tenants/property-tenants';
-import { TitledCard } from '@/components/ui/card';
 import { NotFound } from '@/components/ui/not-found';
 import { Screen } from '@/components/ui/screen';
 import type { DetailPaneProps } from '@/components/ui/split-view';
-import { Text } from '@/components/ui/text';
+import { TextCard } from '@/components/ui/text-card';
 import { usePropertyDetails } from '@/lib/hooks/use-properties';
 import { fullAddress } from '@/lib/rules/address';
 
@@ -27,15 +28,13 @@ export function PropertyDetail({ id, onDeleted }: DetailPaneProps) {
       badge={<OccupancyBadge property={property} />}
       actions={<PropertyActions property={property} onDeleted={onDeleted} />}
     >
+      {property.reminderDay !== null && <PermissionBanner />}
       <PropertyFigures property={property} />
-      {property.notes !== null && (
-        <TitledCard title={t('common.notes')} icon="document-text-outline">
-          <Text selectable>{property.notes}</Text>
-        </TitledCard>
-      )}
+      <TextCard title={t('common.notes')} text={property.notes} />
       <PropertyTenants propertyId={id} />
       <PropertyPayments propertyId={id} />
       <PropertyExpenses propertyId={id} />
+      <ProSections propertyId={id} />
     </Screen>
   );
 }

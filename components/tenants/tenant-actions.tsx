@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { openReport } from '@/components/reports/open-report';
-import { MoreButton } from '@/components/ui/action-sheet';
-import { IconButton } from '@/components/ui/button';
-import { askToConfirm } from '@/components/ui/dialog';
+import { askToDelete } from '@/components/ui/dialog';
+import { RecordActions } from '@/components/ui/record-actions';
 import type { TenantDetails } from '@/lib/db/tenants';
 import { useRemoveTenant } from '@/lib/hooks/use-tenants';
 import { earlier, monthOf, monthRange } from '@/lib/rules/calendar';
@@ -30,41 +29,29 @@ export function TenantActions({
     });
 
   const confirmDelete = () =>
-    askToConfirm({
+    askToDelete({
       title: t('tenants.deleteTitle', { name: tenant.fullName }),
       message: t('tenants.deleteMessage'),
-      destructive: true,
-      confirm: { label: t('common.delete'), onPress: () => removeTenant.run(tenant.id, onDeleted) },
+      onDelete: () => removeTenant.run(tenant.id, onDeleted),
     });
 
   return (
-    <>
-      <IconButton
-        label={t('tenants.edit')}
-        icon="create-outline"
-        onPress={() => router.push(`/tenants/${tenant.id}/edit`)}
-      />
-      <MoreButton
-        title={tenant.fullName}
-        actions={[
-          {
-            label: t('reports.types.statement.title'),
-            icon: 'document-text-outline',
-            onPress: openStatement,
-          },
-          {
-            label: t('tenants.openProperty'),
-            icon: 'home-outline',
-            onPress: () => router.push(`/properties/${tenant.propertyId}`),
-          },
-          {
-            label: t('tenants.delete'),
-            icon: 'trash-outline',
-            destructive: true,
-            onPress: confirmDelete,
-          },
-        ]}
-      />
-    </>
+    <RecordActions
+      edit={{ label: t('tenants.edit'), onPress: () => router.push(`/tenants/${tenant.id}/edit`) }}
+      title={tenant.fullName}
+      actions={[
+        {
+          label: t('reports.types.statement.title'),
+          icon: 'document-text-outline',
+          onPress: openStatement,
+        },
+        {
+          label: t('tenants.openProperty'),
+          icon: 'home-outline',
+          onPress: () => router.push(`/properties/${tenant.propertyId}`),
+        },
+      ]}
+      remove={{ label: t('tenants.delete'), onPress: confirmDelete }}
+    />
   );
 }

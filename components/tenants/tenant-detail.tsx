@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PermissionBanner } from '@/components/reminders/permission-banner';
 import { TenantPayments } from '@/components/rent/tenant-payments';
 import { TitledCard } from '@/components/ui/card';
 import { NotFound } from '@/components/ui/not-found';
@@ -9,6 +10,7 @@ import type { DetailPaneProps } from '@/components/ui/split-view';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useTenantDetails } from '@/lib/hooks/use-tenants';
 
+import { ContactCard } from './contact-card';
 import { TenantActions } from './tenant-actions';
 import { TenantOverview } from './tenant-overview';
 
@@ -17,11 +19,12 @@ export function TenantDetail({ id, onDeleted }: DetailPaneProps) {
   const { money, dates } = useFormats();
   const tenant = useTenantDetails(id);
   if (!tenant) return <NotFound />;
-  const { leaseStart, leaseEnd, monthlyRent, deposit, phone, email } = tenant;
+  const { leaseStart, leaseEnd, monthlyRent, deposit } = tenant;
 
   return (
     <Screen actions={!tenant.deletedOn && <TenantActions tenant={tenant} onDeleted={onDeleted} />}>
       <TenantOverview tenant={tenant} />
+      {leaseEnd !== null && tenant.status !== 'former' && <PermissionBanner />}
       <TenantPayments tenantId={id} />
       <TitledCard title={t('tenants.lease')} icon="key-outline">
         <Fact label={t('properties.property')} value={tenant.propertyName} />
@@ -33,12 +36,7 @@ export function TenantDetail({ id, onDeleted }: DetailPaneProps) {
         />
         {deposit !== null && <Fact label={t('tenants.deposit')} value={money.format(deposit)} />}
       </TitledCard>
-      {(phone !== null || email !== null) && (
-        <TitledCard title={t('tenants.contact')} icon="person-outline">
-          <Fact label={t('tenants.phone')} value={phone} />
-          <Fact label={t('tenants.email')} value={email} />
-        </TitledCard>
-      )}
+      <ContactCard contact={tenant} />
     </Screen>
   );
 }

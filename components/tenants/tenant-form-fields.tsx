@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ProField } from '@/components/paywall/locks';
 import { TitledCard } from '@/components/ui/card';
 import { ChipsField } from '@/components/ui/form/choice-fields';
 import { DateField } from '@/components/ui/form/date-field';
@@ -9,21 +10,22 @@ import { TextField } from '@/components/ui/form/text-field';
 import { TENANT_STATUSES } from '@/lib/rules/tenancy';
 import type { TenantFields } from '@/lib/validations/tenant';
 
+import { ContactFields } from './contact-fields';
+
 /** What adding and editing a tenant share. Children go at the top of the lease card. */
 export function TenantFormFields({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   return (
     <>
       <TitledCard title={t('tenants.contact')} icon="person-outline">
-        <TextField name="fullName" label={t('tenants.name')} kind="name" required />
-        <TextField name="phone" label={t('tenants.phone')} kind="phone" />
-        <TextField name="email" label={t('tenants.email')} kind="email" />
+        <ContactFields />
       </TitledCard>
       <TitledCard title={t('tenants.lease')} icon="key-outline">
         {children}
         <TextField name="monthlyRent" label={t('tenants.monthlyRent')} kind="amount" required />
         <TextField name="deposit" label={t('tenants.deposit')} kind="amount" />
         <LeaseTermFields />
+        <LeaseReminderField />
       </TitledCard>
     </>
   );
@@ -68,5 +70,24 @@ function LeaseTermFields() {
         required={!isStaying}
       />
     </>
+  );
+}
+
+function LeaseReminderField() {
+  const { t } = useTranslation();
+  const [leaseEnd, status] = useWatch<TenantFields>({ name: ['leaseEnd', 'status'] });
+  // A mistake in it stays in view, or Save would be disabled with no reason shown.
+  const hasMistake = 'leaseReminderDays' in useFormState({ name: 'leaseReminderDays' }).errors;
+  if ((!leaseEnd || status === 'former') && !hasMistake) return null;
+  return (
+    <ProField label={t('tenants.leaseReminder')}>
+      <TextField
+        name="leaseReminderDays"
+        label={t('tenants.leaseReminder')}
+        hint={t('tenants.leaseReminderHint')}
+        kind="number"
+        required
+      />
+    </ProField>
   );
 }

@@ -12,7 +12,9 @@ import { Text } from './text';
 type SheetAction = Required<Action> & { destructive?: boolean };
 
 /** `false` stands for an action that does not apply just now. */
-type Props = { title: string; actions: (SheetAction | false)[] };
+export type SheetActions = (SheetAction | false)[];
+
+type Props = { title: string; actions: SheetActions };
 
 export function openActions({ title, actions }: Props) {
   openOverlay(

@@ -1,10 +1,10 @@
 import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHaptic } from '@/lib/hooks/use-haptic';
+import { t } from '@/lib/i18n';
 import { closeOverlay, openOverlay } from '@/lib/stores/overlay';
 
 import { type Action, Button } from './button';
@@ -55,6 +55,15 @@ type Confirmation = {
 export const askToConfirm = (confirmation: Confirmation) =>
   openOverlay(<Question {...confirmation} />);
 
+type Deletion = Pick<Confirmation, 'title' | 'message' | 'alternative'> & { onDelete: () => void };
+
+export const askToDelete = ({ onDelete, ...question }: Deletion) =>
+  askToConfirm({
+    ...question,
+    destructive: true,
+    confirm: { label: t('common.delete'), onPress: onDelete },
+  });
+
 function Question({
   title,
   message,
@@ -63,7 +72,6 @@ function Question({
   alternative,
   cancelLabel,
 }: Confirmation) {
-  const { t } = useTranslation();
   const haptic = useHaptic();
   const warn = useEffectEvent(() => haptic('warning'));
   useEffect(() => {

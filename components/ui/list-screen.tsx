@@ -4,11 +4,15 @@ import { View } from 'react-native';
 
 import { Page, useScrollPadding } from './page';
 import { type HeaderProps, ScreenHeader } from './screen-header';
+import { GroupHeading } from './section';
 
 type Props<Item> = PropsWithChildren<HeaderProps> & {
   items: Item[];
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
+  /** The heading that an item goes under. Items come with each group together. */
+  groupOf?: (item: Item) => string;
+  onEndReached?: () => void;
 };
 
 const COLUMN = 'w-full max-w-readable gap-3 self-center pb-3';
@@ -18,15 +22,28 @@ export function ListScreen<Item extends { id: string }>({
   items,
   renderItem,
   empty,
+  groupOf,
+  onEndReached,
   children,
   ...header
 }: Props<Item>) {
+  function headingAbove(item: Item, previous: Item | undefined) {
+    if (!groupOf || (previous && groupOf(previous) === groupOf(item))) return null;
+    return <GroupHeading title={groupOf(item)} />;
+  }
+
   return (
     <Page>
       <FlashList
         data={items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View className={COLUMN}>{renderItem(item)}</View>}
+        renderItem={({ item, index }) => (
+          <View className={COLUMN}>
+            {headingAbove(item, items[index - 1])}
+            {renderItem(item)}
+          </View>
+        )}
+        onEndReached={onEndReached}
         ListHeaderComponent={
           <View className={COLUMN}>
             <ScreenHeader {...header} />

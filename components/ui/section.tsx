@@ -50,11 +50,17 @@ export function Section({ title, count, emptyText, add, rowLimit, children }: Pr
 /** Rows that lead elsewhere, under a small heading. */
 export function MenuGroup({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <View className="mt-2 gap-2">
-      <Text role="heading" variant="overline" tone="muted">
-        {title}
-      </Text>
+    <View className="gap-2">
+      <GroupHeading title={title} />
       <RowsCard>{children}</RowsCard>
     </View>
+  );
+}
+
+export function GroupHeading({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="overline" tone="muted" className="mt-2">
+      {title}
+    </Text>
   );
 }

@@ -3,16 +3,21 @@ import './preview.css';
 import { readPhoneRegion } from '@/lib/services/region';
 import type { Services } from '@/lib/services/services';
 
+import { createNotificationsFake } from '../notifications-fake';
 import { loadBrowserDatabase } from './database';
 import { BrowserDateInput } from './date-input';
 import { browserExports } from './exports';
 import { loadBrowserFiles } from './files';
+import { BrowserPdfPreview } from './pdf-preview';
+import { browserPickers } from './pickers';
 
 const doNothing = () => Promise.resolve();
 
 export async function createBrowserServices(): Promise<Omit<Services, 'billing'>> {
   const db = await loadBrowserDatabase();
   const files = await loadBrowserFiles();
+  const notifications = createNotificationsFake();
+  await notifications.requestPermission();
   return {
     openDatabase: () => db,
     region: readPhoneRegion(),
@@ -25,6 +30,9 @@ export async function createBrowserServices(): Promise<Omit<Services, 'billing'>
     links: { open: async (url) => window.open(url), openSystemSettings: doNothing },
     files,
     ...browserExports(files),
+    pickers: browserPickers(files),
+    notifications,
+    PdfPreview: BrowserPdfPreview,
     DateInput: BrowserDateInput,
   };
 }

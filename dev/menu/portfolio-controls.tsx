@@ -7,7 +7,7 @@ import type { DevMenuProps } from './dev-menu';
 
 export function PortfolioControls({ services, relaunch }: DevMenuProps) {
   function loadSample() {
-    addSamplePortfolio(services.openDatabase(), toDay(new Date()));
+    addSamplePortfolio(services.openDatabase(), services.files, toDay(new Date()));
     relaunch();
   }
 

@@ -12,16 +12,18 @@ import {
   shiftMonth,
 } from '@/lib/rules/calendar';
 import type { MinorUnits } from '@/lib/rules/money';
+import type { Files } from '@/lib/services/files';
 
 import { addTenantWithHistory, ensureSettings } from './history';
+import { addSampleRecords } from './sample-records';
 
 /** A small portfolio that shows every state, dated from today. */
-export function addSamplePortfolio(db: Database, today: Day) {
-  return db.transaction((tx) => {
+export function addSamplePortfolio(db: Database, files: Files, today: Day) {
+  db.transaction((tx) => {
     ensureSettings(tx);
     const properties = addProperties(tx);
     addExpenses(tx, properties, today);
-    return { properties, tenants: addTenants(tx, properties, today) };
+    addSampleRecords(tx, files, { properties, tenants: addTenants(tx, properties, today) }, today);
   });
 }
 
@@ -71,6 +73,8 @@ function addProperties(db: Database) {
 }
 
 type PropertyIds = ReturnType<typeof addProperties>;
+
+export type SampleIds = { properties: PropertyIds; tenants: ReturnType<typeof addTenants> };
 
 function addTenants(db: Database, { alder, birch, cedar, dock, elm }: PropertyIds, today: Day) {
   const thisMonth = monthOf(today);
@@ -177,14 +181,6 @@ function addExpenses(db: Database, { alder, birch, cedar, dock, elm }: PropertyI
       vendor: 'Sample Energy',
     });
   }
-  add({
-    date: today,
-    propertyId: birch,
-    category: 'repairs',
-    amount: 185_00,
-    vendor: 'Sample Plumbing',
-    note: 'Kitchen tap',
-  });
   add({
     date: today,
     propertyId: null,

@@ -67,8 +67,12 @@ AppState.addEventListener = (event, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 };
 
+export function emitForeground() {
+  act(() => appStateListeners.forEach((listener) => listener('active')));
+}
+
 export async function returnToForeground({ today } = {}) {
   if (today) jest.setSystemTime(new Date(`${today}T12:00`));
-  act(() => appStateListeners.forEach((listener) => listener('active')));
+  emitForeground();
   await settle();
 }

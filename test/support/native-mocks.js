@@ -19,3 +19,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// The swipe needs more of Reanimated than its mock has. Tests fire the event that it ends with.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');

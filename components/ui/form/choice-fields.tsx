@@ -5,6 +5,7 @@ import { type ChipOption, Chips } from '../chips';
 import { SelectButton } from '../input';
 import { openPicker, type PickerOption } from '../picker-sheet';
 import { MonthStepper } from '../stepper';
+import { SwitchRow } from '../switch-row';
 import { Field, type FieldProps } from './field';
 
 /** `onChosen` is for other fields that follow this one. */
@@ -54,4 +55,9 @@ export function MonthField(props: ChoiceProps) {
       <MonthStepper month={value} onChange={choose} />
     </Field>
   );
+}
+
+export function SwitchField({ name, label, hint }: FieldProps) {
+  const { field } = useController<Record<string, boolean>>({ name });
+  return <SwitchRow label={label} caption={hint} value={field.value} onChange={field.onChange} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, IconButton } from '../button';
-import { askToConfirm } from '../dialog';
+import { askToDelete } from '../dialog';
 import { goBack } from '../navigation';
 import { ScreenHeader } from '../screen-header';
 import { DiscardGuard } from './discard-guard';
@@ -57,14 +57,10 @@ export function FormScreen<Fields extends FieldValues, Saved, Result>({
       label={deletion.label}
       icon="trash-outline"
       onPress={() =>
-        askToConfirm({
+        askToDelete({
           title: deletion.title,
           message: deletion.message,
-          destructive: true,
-          confirm: {
-            label: t('common.delete'),
-            onPress: () => void writeOnce(deletion.run, goBack),
-          },
+          onDelete: () => void writeOnce(deletion.run, goBack),
         })
       }
     />
