@@ -4,7 +4,7 @@ import { getCashFlow } from './cash-flow';
 import type { Database } from './database';
 import { countProperties } from './properties';
 import { getRentTotals, listLateTenants } from './rent-totals';
-import { listLeaseEnds } from './tenants';
+import { listEndedLeases, listLeaseEnds } from './tenants';
 
 export const LEASE_END_LOOKAHEAD_DAYS = 60;
 
@@ -16,6 +16,7 @@ export function getDashboard(db: Database, today: Day) {
     rent: getRentTotals(db, { month }, today),
     cashFlow: getCashFlow(db, monthRange(month)),
     lateTenants: listLateTenants(db, today),
+    endedLeases: listEndedLeases(db, today),
     leaseEnds: listLeaseEnds(db, { from: today, to: shiftDay(today, LEASE_END_LOOKAHEAD_DAYS) }),
   };
 }

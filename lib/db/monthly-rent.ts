@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
 
 import { type Day, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import { finalMonth, monthsChanged, monthsOwed } from '@/lib/rules/tenancy';
@@ -43,6 +43,14 @@ export function rebillTenant(tx: Database, before: Tenant, after: Tenant, today:
   billMonths(tx, after, added);
   markCaughtUp(tx, after, today);
   settleTenant(tx, after.id);
+}
+
+/** For a tenancy that ended before it began: nothing is due, now or when its start arrives. */
+export function cancelAllMonths(tx: Database, tenant: Tenant) {
+  const firstMonth = monthOf(tenant.leaseStart);
+  cancelMonths(tx, tenant, gte(payments.periodMonth, firstMonth));
+  markCaughtUp(tx, tenant, tenant.leaseStart);
+  settleTenant(tx, tenant.id);
 }
 
 /** A month that already has its row keeps its amount due, or gets back the one it had. */

@@ -2,17 +2,20 @@ import { and, eq, notInArray } from 'drizzle-orm';
 
 import { type Day, monthOf } from '@/lib/rules/calendar';
 import { monthsOwed } from '@/lib/rules/tenancy';
+import { joinFacts } from '@/lib/rules/text';
 
-import { type Database, mustExist } from './database';
+import { type Database, mustExist, saveRow } from './database';
 import { billMonths } from './monthly-rent';
+import { findMonth } from './payments';
 import { type Instalment, instalments, type Payment, payments } from './schema';
 import { settleTenant } from './settlement';
 import { forgetDeletedTenant, requireTenant } from './tenant-writes';
 
 type InstalmentInput = Pick<Instalment, 'amount' | 'paidOn' | 'method' | 'note'>;
 
-export type PaymentInput = Pick<Payment, 'tenantId' | 'periodMonth' | 'amountDue'> &
-  InstalmentInput;
+type MonthInput = Pick<Payment, 'tenantId' | 'periodMonth' | 'amountDue'> & {
+  note?: string | null;
+};
 
 export type PaymentChanges = Pick<Payment, 'id' | 'amountDue' | 'note'> & {
   instalments: (InstalmentInput & { id: string })[];
@@ -24,33 +27,42 @@ const dueByHand = (amountDue: number) => ({
   cancelledDue: amountDue > 0 ? null : undefined,
 });
 
+/** Enters the month if it has no row yet. A note is added to any that it has. */
+function saveMonth(tx: Database, { tenantId, periodMonth, amountDue, note }: MonthInput) {
+  const { propertyId } = requireTenant(tx, tenantId);
+  const before = findMonth(tx, { tenantId, periodMonth });
+  const id = saveRow(tx, payments, {
+    id: before?.id,
+    tenantId,
+    propertyId,
+    periodMonth,
+    ...dueByHand(amountDue),
+    note: joinFacts(before?.note, note) || null,
+  });
+  return { paymentId: id, propertyId };
+}
+
+export function setAmountDue(db: Database, month: MonthInput) {
+  db.transaction((tx) => {
+    saveMonth(tx, month);
+    settleTenant(tx, month.tenantId);
+  });
+}
+
 /** Adds one instalment and returns its id. With nothing paid it enters only the month. */
 export function recordPayment(
   db: Database,
-  { tenantId, periodMonth, amountDue, ...instalment }: PaymentInput,
+  { tenantId, periodMonth, amountDue, ...instalment }: MonthInput & InstalmentInput,
 ) {
+  const month = { tenantId, periodMonth, amountDue };
+  if (instalment.amount === 0) {
+    setAmountDue(db, { ...month, note: instalment.note });
+    return null;
+  }
   return db.transaction((tx) => {
-    const { propertyId } = requireTenant(tx, tenantId);
-    const hasMoney = instalment.amount !== 0;
-    const note = hasMoney ? undefined : (instalment.note ?? undefined);
-    const payment = tx
-      .insert(payments)
-      .values({ tenantId, propertyId, periodMonth, amountDue, note })
-      .onConflictDoUpdate({
-        target: [payments.tenantId, payments.periodMonth],
-        set: { ...dueByHand(amountDue), note },
-      })
-      .returning({ id: payments.id })
-      .get();
-    const added = hasMoney
-      ? tx
-          .insert(instalments)
-          .values({ ...instalment, paymentId: payment.id, propertyId })
-          .returning({ id: instalments.id })
-          .get()
-      : null;
+    const id = saveRow(tx, instalments, { ...instalment, ...saveMonth(tx, month) });
     settleTenant(tx, tenantId);
-    return added?.id ?? null;
+    return id;
   });
 }
 

@@ -3,8 +3,9 @@ import { createBooks, givenInstalment, givenTenant, monthsOf, TODAY } from '@/te
 
 import { getCashFlow } from './cash-flow';
 import { catchUp } from './catch-up';
+import { suggestPayment } from './payment-suggestions';
 import { updatePayment } from './payment-writes';
-import { getPayment, getPaymentHistory, suggestPayment } from './payments';
+import { getPayment, getPaymentHistory } from './payments';
 import { getTenant } from './tenants';
 
 let db;

@@ -1,11 +1,10 @@
-import { and, desc, eq, gte, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, lt, ne, type SQL, sql } from 'drizzle-orm';
 
-import { type Day, later, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
-import { amountOwed, dueDate, rentStatus, worstFirst } from '@/lib/rules/rent-status';
-import { finalMonth } from '@/lib/rules/tenancy';
+import { type Day, type Month } from '@/lib/rules/calendar';
+import { dueDate, rentStatus, worstFirst } from '@/lib/rules/rent-status';
 
 import { alphabetical, countRows, type Database, eqIfSet, NO_LIMIT } from './database';
-import { instalments, payments, properties, type Tenant, tenants } from './schema';
+import { instalments, type Payment, payments, properties, tenants } from './schema';
 
 export const isUnpaid = lt(payments.amountPaid, payments.amountDue);
 
@@ -81,7 +80,7 @@ export function getPaymentHistory(
   };
 }
 
-const orderEntered = sql`${instalments}.rowid`;
+export const orderEntered = sql`${instalments}.rowid`;
 
 export function getPayment(db: Database, id: string, today: Day) {
   const [payment] = selectPayments(db, eq(payments.id, id), today);
@@ -99,60 +98,17 @@ export function getPayment(db: Database, id: string, today: Day) {
 
 export type PaymentDetails = NonNullable<ReturnType<typeof getPayment>>;
 
-export type SuggestionRequest = { tenantId: string; month?: Month };
-
-/** What "Record payment" starts with: by default the oldest unpaid month and what it still lacks. */
-export function suggestPayment(db: Database, { tenantId, month }: SuggestionRequest, today: Day) {
-  const tenant = db.select().from(tenants).where(eq(tenants.id, tenantId)).get();
-  if (!tenant) return null;
-
-  const periodMonth = month ?? nextMonthToPay(db, tenant, today);
-  const isAfterTenancy = periodMonth > (finalMonth(tenant) ?? periodMonth);
-  const payment = db
+export const findMonth = (
+  db: Database,
+  { tenantId, periodMonth }: Pick<Payment, 'tenantId' | 'periodMonth'>,
+) =>
+  db
     .select()
     .from(payments)
     .where(and(eq(payments.tenantId, tenantId), eq(payments.periodMonth, periodMonth)))
-    .get() ?? { amountDue: isAfterTenancy ? 0 : tenant.monthlyRent, amountPaid: 0 };
-
-  return {
-    tenantId,
-    periodMonth,
-    amountDue: payment.amountDue,
-    amount: amountOwed(payment),
-    method: lastMethod(db, tenantId),
-  };
-}
-
-export type PaymentSuggestion = NonNullable<ReturnType<typeof suggestPayment>>;
-
-function nextMonthToPay(db: Database, tenant: Tenant, today: Day): Month {
-  const monthsWhere = (condition: SQL) =>
-    db
-      .select({ month: payments.periodMonth })
-      .from(payments)
-      .where(and(eq(payments.tenantId, tenant.id), condition))
-      .orderBy(payments.periodMonth)
-      .all()
-      .map((row) => row.month);
-
-  const [oldestUnpaid] = monthsWhere(isUnpaid);
-  if (oldestUnpaid) return oldestUnpaid;
-
-  let month = monthOf(later(today, tenant.leaseStart));
-  const paidAhead = monthsWhere(gte(payments.periodMonth, month));
-  while (paidAhead.includes(month)) month = shiftMonth(month, 1);
-  const lastMonth = finalMonth(tenant);
-  return lastMonth && lastMonth < month ? lastMonth : month;
-}
-
-function lastMethod(db: Database, tenantId: string) {
-  const latest = db
-    .select({ method: instalments.method })
-    .from(payments)
-    .innerJoin(instalments, eq(instalments.paymentId, payments.id))
-    .where(eq(payments.tenantId, tenantId))
-    .orderBy(desc(instalments.paidOn), desc(orderEntered))
-    .limit(1)
     .get();
-  return latest?.method ?? 'transfer';
-}
+
+export const listLateMonths = (db: Database, tenantId: string, today: Day) =>
+  selectPayments(db, and(eq(payments.tenantId, tenantId), isUnpaid), today, {
+    orderBy: [asc(payments.periodMonth)],
+  }).filter(({ status }) => status === 'late');

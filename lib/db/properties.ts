@@ -1,20 +1,11 @@
-import { and, count, eq, exists, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, count, eq, exists, getTableColumns, isNotNull } from 'drizzle-orm';
 
 import { type Day, monthOf } from '@/lib/rules/calendar';
+import { Refusal } from '@/lib/rules/refusal';
 
 import { alphabetical, countRows, type Database, saveRow, total } from './database';
 import { rentCollected, rentDue } from './rent-totals';
-import {
-  applicants,
-  documents,
-  expenses,
-  inspections,
-  maintenanceRequests,
-  payments,
-  properties,
-  tenants,
-} from './schema';
+import { payments, properties, tenants } from './schema';
 import { isOccupying } from './tenants';
 
 const isOccupied = (db: Database, today: Day) =>
@@ -94,25 +85,15 @@ export function countProperties(db: Database, today: Day) {
   return { all, owned: all - sold, occupied };
 }
 
+export function refuseIfSold(db: Database, id: string) {
+  const isSold =
+    countRows(db, properties, and(eq(properties.id, id), isNotNull(properties.soldOn))) > 0;
+  if (isSold) throw new Refusal('tenancy.propertyIsSold');
+}
+
 export type PropertyInput = typeof properties.$inferInsert;
 
 export const saveProperty = (db: Database, input: PropertyInput) => saveRow(db, properties, input);
-
-/** What deleting the property would take with it. */
-export function countPropertyRecords(db: Database, id: string) {
-  const countIn = (table: SQLiteTable & { propertyId: SQLiteColumn }, condition?: SQL) =>
-    countRows(db, table, and(eq(table.propertyId, id), condition));
-
-  return [
-    { kind: 'tenants', count: countIn(tenants, isNull(tenants.deletedOn)) },
-    { kind: 'payments', count: countIn(payments) },
-    { kind: 'expenses', count: countIn(expenses) },
-    { kind: 'documents', count: countIn(documents) },
-    { kind: 'inspections', count: countIn(inspections) },
-    { kind: 'maintenanceRequests', count: countIn(maintenanceRequests) },
-    { kind: 'applicants', count: countIn(applicants) },
-  ] as const;
-}
 
 export function deleteProperty(db: Database, id: string) {
   db.delete(properties).where(eq(properties.id, id)).run();

@@ -1,20 +1,25 @@
-import { and, eq, gt, isNotNull, notExists } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, notExists, sql } from 'drizzle-orm';
 
-import { type Day, earlier, later, monthOf } from '@/lib/rules/calendar';
+import { type Day, earlier, later, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
+import { lastDay, type RentStart } from '@/lib/rules/tenancy';
 
 import { type Database, mustExist } from './database';
-import { catchUpRent, rebillTenant } from './monthly-rent';
+import { cancelAllMonths, catchUpRent, rebillTenant } from './monthly-rent';
+import { refuseIfSold } from './properties';
 import { applicants, communicationNotes, payments, type Tenant, tenants } from './schema';
 
 export type TenantInput = Omit<typeof tenants.$inferInsert, 'enteredOn' | 'nextBillingMonth'>;
 
-export type TenantChanges = { id: string } & Partial<Omit<TenantInput, 'propertyId'>>;
+export type TenantChanges = { id: string; rentStarts?: RentStart } & Partial<
+  Omit<TenantInput, 'propertyId'>
+>;
 
 export const requireTenant = (tx: Database, id: string): Tenant =>
   mustExist(tx.select().from(tenants).where(eq(tenants.id, id)).get());
 
 export function addTenant(db: Database, input: TenantInput, today: Day) {
   return db.transaction((tx) => {
+    if (input.status !== 'former') refuseIfSold(tx, input.propertyId);
     const { id } = tx
       .insert(tenants)
       .values({ ...input, enteredOn: today, nextBillingMonth: monthOf(today) })
@@ -25,48 +30,65 @@ export function addTenant(db: Database, input: TenantInput, today: Day) {
   });
 }
 
-export function updateTenant(db: Database, { id, ...changes }: TenantChanges, today: Day) {
+export function updateTenant(
+  db: Database,
+  { id, rentStarts, ...changes }: TenantChanges,
+  today: Day,
+) {
   db.transaction((tx) => {
     // Months still unbilled were owed under the old terms.
     catchUpRent(tx, today, id);
     const before = requireTenant(tx, id);
-    const after = tx.update(tenants).set(changes).where(eq(tenants.id, id)).returning().get();
-    repriceComingMonths(tx, before, after, today);
+    const isMovingBackIn = before.status === 'former' && (changes.status ?? 'former') !== 'former';
+    const freshDeposit = isMovingBackIn ? { depositSettledOn: null, depositRefunded: null } : {};
+
+    const after = tx
+      .update(tenants)
+      .set({ ...changes, ...freshDeposit })
+      .where(eq(tenants.id, id))
+      .returning()
+      .get();
+    if (isMovingBackIn) refuseIfSold(tx, after.propertyId);
+    repriceMonths(
+      tx,
+      before,
+      after,
+      shiftMonth(monthOf(today), rentStarts === 'thisMonth' ? 0 : 1),
+    );
     rebillTenant(tx, before, after, today);
   });
 }
 
-/** Months paid ahead already have rows. One with an amount of the landlord's own keeps it. */
-function repriceComingMonths(tx: Database, before: Tenant, after: Tenant, today: Day) {
+/** A late fee stays on top of the new rent. A waived or prorated month keeps its own amount. */
+function repriceMonths(tx: Database, before: Tenant, after: Tenant, from: Month) {
   tx.update(payments)
-    .set({ amountDue: after.monthlyRent })
+    .set({ amountDue: sql`${payments.amountDue} + ${after.monthlyRent - before.monthlyRent}` })
     .where(
       and(
         eq(payments.tenantId, after.id),
-        gt(payments.periodMonth, monthOf(today)),
-        eq(payments.amountDue, before.monthlyRent),
+        gte(payments.periodMonth, from),
+        gte(payments.amountDue, before.monthlyRent),
       ),
     )
     .run();
 }
 
+/** Ends the tenancy on the day, unless it has ended sooner. */
+export function endTenancy(tx: Database, tenant: Tenant, day: Day, today: Day) {
+  const leaseEnd = later(tenant.leaseStart, earlier(lastDay(tenant) ?? day, day));
+  updateTenant(tx, { id: tenant.id, status: 'former', leaseEnd }, today);
+  const neverBegan = day < tenant.leaseStart;
+  if (neverBegan) cancelAllMonths(tx, tenant);
+}
+
 /** Stops billing and erases what is personal. The name stays on the payments. */
 export function deleteTenant(db: Database, id: string, today: Day) {
   db.transaction((tx) => {
-    const { status, leaseStart, leaseEnd } = requireTenant(tx, id);
-    const lastDay = status === 'active' ? today : earlier(leaseEnd ?? today, today);
-    updateTenant(
-      tx,
-      {
-        id,
-        status: 'former',
-        leaseEnd: later(leaseStart, lastDay),
-        phone: null,
-        email: null,
-        deletedOn: today,
-      },
-      today,
-    );
+    endTenancy(tx, requireTenant(tx, id), today, today);
+    tx.update(tenants)
+      .set({ phone: null, email: null, deletedOn: today })
+      .where(eq(tenants.id, id))
+      .run();
     tx.delete(communicationNotes).where(eq(communicationNotes.tenantId, id)).run();
     tx.delete(applicants).where(eq(applicants.tenantId, id)).run();
     forgetDeletedTenant(tx, id);

@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, gte, inArray, isNull, or } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, inArray, isNull, lt, or } from 'drizzle-orm';
 
 import type { Day, DayRange } from '@/lib/rules/calendar';
 import { groupBy } from '@/lib/rules/lists';
@@ -25,7 +25,9 @@ const selectTenantNames = (db: Database) =>
       id: tenants.id,
       fullName: tenants.fullName,
       status: tenants.status,
+      leaseStart: tenants.leaseStart,
       leaseEnd: tenants.leaseEnd,
+      monthlyRent: tenants.monthlyRent,
       propertyId: tenants.propertyId,
       propertyName: properties.name,
     })
@@ -82,7 +84,11 @@ export const getFirstTenantId = (db: Database) =>
 
 export function getTenant(db: Database, id: string, today: Day) {
   const tenant = db
-    .select({ ...getTableColumns(tenants), propertyName: properties.name })
+    .select({
+      ...getTableColumns(tenants),
+      propertyName: properties.name,
+      reminderDay: properties.reminderDay,
+    })
     .from(tenants)
     .innerJoin(properties, eq(properties.id, tenants.propertyId))
     .where(eq(tenants.id, id))
@@ -97,5 +103,11 @@ export type TenantDetails = NonNullable<ReturnType<typeof getTenant>>;
 export const listLeaseEnds = (db: Database, { from, to }: DayRange) =>
   selectTenantNames(db)
     .where(and(isCurrent, between(tenants.leaseEnd, from, to)))
+    .orderBy(tenants.leaseEnd)
+    .all();
+
+export const listEndedLeases = (db: Database, today: Day) =>
+  selectTenantNames(db)
+    .where(and(isCurrent, lt(tenants.leaseEnd, today)))
     .orderBy(tenants.leaseEnd)
     .all();

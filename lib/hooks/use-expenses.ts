@@ -1,3 +1,4 @@
+import { listRepeats, stopRepeat } from '@/lib/db/expense-repeats';
 import { deleteExpense, saveExpense } from '@/lib/db/expense-writes';
 import {
   type ExpenseFilter,
@@ -8,6 +9,7 @@ import {
 } from '@/lib/db/expenses';
 
 import { useRead } from './use-read';
+import { useWrite } from './use-write';
 import { useWriteWithFiles } from './use-write-with-files';
 
 export const useExpenseList = (filter: ExpenseFilter) =>
@@ -28,3 +30,7 @@ export const useSaveExpense = () =>
   useWriteWithFiles(saveExpense, ({ receipt }) => (receipt ? [receipt] : []));
 
 export const useRemoveExpense = () => useWriteWithFiles(deleteExpense);
+
+export const useRepeatList = () => useRead(['repeats'], listRepeats);
+
+export const useStopRepeat = () => useWrite(stopRepeat);

@@ -1,14 +1,20 @@
-import { deletePayment, recordPayment, updatePayment } from '@/lib/db/payment-writes';
+import {
+  getRentOfMonth,
+  type SuggestionRequest,
+  suggestPayment,
+} from '@/lib/db/payment-suggestions';
+import { deletePayment, recordPayment, setAmountDue, updatePayment } from '@/lib/db/payment-writes';
 import {
   getPayment,
   getPaymentHistory,
   type HistoryFilter,
+  listLateMonths,
   listMonthPayments,
   type MonthFilter,
-  type SuggestionRequest,
-  suggestPayment,
 } from '@/lib/db/payments';
 import { getRentTotals } from '@/lib/db/rent-totals';
+import type { Tenant } from '@/lib/db/schema';
+import type { Month } from '@/lib/rules/calendar';
 import { useToday } from '@/lib/stores/today';
 
 import { useDatabase } from './use-database';
@@ -27,6 +33,12 @@ export const usePaymentHistory = (filter: HistoryFilter) =>
 export const usePaymentDetails = (id: string) =>
   useRead(['payment', id], (db, today) => getPayment(db, id, today));
 
+export const useLateMonths = (tenantId: string) =>
+  useRead(['lateMonths', tenantId], (db, today) => listLateMonths(db, tenantId, today));
+
+export const useRentOfMonth = (tenant: Tenant, month: Month) =>
+  useRead(['rentOfMonth', tenant, month], (db) => getRentOfMonth(db, tenant, month));
+
 /** Asked each time the payment form's tenant or month changes. */
 export function useSuggestPayment() {
   const db = useDatabase();
@@ -39,3 +51,5 @@ export const useAddInstalment = () => useWrite(recordPayment);
 export const useEditPayment = () => useWrite(updatePayment);
 
 export const useRemovePayment = () => useWrite(deletePayment);
+
+export const useSetAmountDue = () => useWrite(setAmountDue);

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import {
   countProperties,
-  countPropertyRecords,
   deleteProperty,
   getFirstPropertyId,
   getProperty,
@@ -11,6 +10,8 @@ import {
   type PropertyInput,
   saveProperty,
 } from '@/lib/db/properties';
+import { countRecords } from '@/lib/db/record-counts';
+import { markAsNotSold, markAsSold } from '@/lib/db/sale';
 import { canAddProperty, FREE_PROPERTY_LIMIT } from '@/lib/rules/limits';
 import { Refusal } from '@/lib/rules/refusal';
 import { useEntitlement } from '@/lib/stores/entitlement';
@@ -48,10 +49,14 @@ export function useSaveProperty() {
   });
 }
 
+export const useMarkAsSold = () => useWrite(markAsSold);
+
+export const useMarkAsNotSold = () => useWrite(markAsNotSold);
+
 export const useRemoveProperty = () => useWriteWithFiles(deleteProperty);
 
 /** Counts on demand, since only the confirmation to delete needs them. */
 export function useCountPropertyRecords() {
   const db = useDatabase();
-  return (id: string) => countPropertyRecords(db, id);
+  return (id: string) => countRecords(db, id);
 }

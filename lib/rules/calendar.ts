@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
@@ -20,12 +21,19 @@ export const toDay = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 /** Local midnight at the start of the day or month. */
 export const toDate = (dayOrMonth: Day | Month) => parseISO(dayOrMonth);
 
+/** A local day and time, `2027-01-07T14:30:00`. */
+export const withTimeOf = (day: Day, time: Date) => `${day}T${lightFormat(time, 'HH:mm:ss')}`;
+
+export const dayOf = (dayAndTime: string): Day => dayAndTime.slice(0, 10);
+
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
 export const shiftDay = (day: Day, days: number) => toDay(addDays(toDate(day), days));
 
 export const shiftMonth = (month: Month, months: number) =>
   monthOf(toDay(addMonths(toDate(month), months)));
+
+export const shiftYear = (day: Day, years: number) => toDay(addYears(toDate(day), years));
 
 export const daysBetween = (from: Day, to: Day) =>
   differenceInCalendarDays(toDate(to), toDate(from));

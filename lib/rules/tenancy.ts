@@ -1,7 +1,19 @@
-import { type Day, earlier, later, listMonths, type Month, monthOf } from './calendar';
+import {
+  type Day,
+  earlier,
+  later,
+  listMonths,
+  type Month,
+  monthOf,
+  shiftDay,
+  shiftYear,
+} from './calendar';
 
 export const TENANT_STATUSES = ['active', 'notice', 'former'] as const;
 export type TenantStatus = (typeof TENANT_STATUSES)[number];
+
+export const RENT_STARTS = ['thisMonth', 'nextMonth'] as const;
+export type RentStart = (typeof RENT_STARTS)[number];
 
 export const DEFAULT_LEASE_REMINDER_DAYS = 30;
 export const MAX_LEASE_REMINDER_DAYS = 365;
@@ -36,4 +48,10 @@ export function monthsChanged(before: Tenancy, after: Tenancy, enteredOn: Day, t
     added: billable.filter((month) => !owedBefore.includes(month)),
     dropped: owedBefore.filter((month) => !owedAfter.includes(month)),
   };
+}
+
+/** A whole number of years on, past today. A lease that ended with February still does in a leap year. */
+export function renewedLeaseEnd(leaseEnd: Day, today: Day): Day {
+  const renewed = shiftDay(shiftYear(shiftDay(leaseEnd, 1), 1), -1);
+  return renewed > today ? renewed : renewedLeaseEnd(renewed, today);
 }

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
-import { EXPENSE_CATEGORIES } from '@/lib/db/schema';
+import { EXPENSE_CATEGORIES, expenseRepeats } from '@/lib/db/schema';
 import { t } from '@/lib/i18n';
 import type { MoneyFormat } from '@/lib/i18n/money-format';
 
 import { attachment } from './attachment';
 import { day, name, optional, paragraph, positiveAmount, reference } from './fields';
+
+export const REPEAT_CHOICES = ['never', ...expenseRepeats.frequency.enumValues] as const;
 
 export const expenseSchema = (money: MoneyFormat) =>
   z
@@ -16,6 +18,9 @@ export const expenseSchema = (money: MoneyFormat) =>
       date: day,
       vendor: optional(name),
       note: optional(paragraph),
+      repeats: z
+        .enum(REPEAT_CHOICES)
+        .transform((choice) => (choice === 'never' ? undefined : choice)),
       receipts: attachment.array(),
     })
     .transform(({ receipts: [file], ...expense }) => ({

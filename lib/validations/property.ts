@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { t } from '@/lib/i18n';
 import type { MoneyFormat } from '@/lib/i18n/money-format';
+import type { Day } from '@/lib/rules/calendar';
 import { MAX_REMINDER_DAY } from '@/lib/rules/rent-status';
 
-import { line, name, optional, paragraph, positiveAmount, rent, wholeNumber } from './fields';
+import { day, line, name, optional, paragraph, positiveAmount, rent, wholeNumber } from './fields';
 
 export const propertySchema = (money: MoneyFormat) =>
   z.object({
@@ -21,3 +22,6 @@ export const propertySchema = (money: MoneyFormat) =>
     purchasePrice: optional(positiveAmount(money)),
     notes: optional(paragraph),
   });
+
+export const saleSchema = (today: Day) =>
+  z.object({ soldOn: day.refine((value) => value <= today, t('tenancy.soldInFuture')) });

@@ -6,6 +6,7 @@ import type { MoneyFormat } from '@/lib/i18n/money-format';
 import {
   DEFAULT_LEASE_REMINDER_DAYS,
   MAX_LEASE_REMINDER_DAYS,
+  RENT_STARTS,
   TENANT_STATUSES,
 } from '@/lib/rules/tenancy';
 
@@ -39,6 +40,9 @@ export const tenantSchema = (money: MoneyFormat) =>
       ),
     })
     .and(lease);
+
+export const editedTenantSchema = (money: MoneyFormat) =>
+  tenantSchema(money).and(z.object({ rentStarts: z.enum(RENT_STARTS) }));
 
 export type TenantFields = z.input<ReturnType<typeof tenantSchema>>;
 

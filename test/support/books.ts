@@ -1,7 +1,8 @@
 import { openNodeDatabase } from '@/dev/node-database';
 import { saveExpense } from '@/lib/db/expense-writes';
+import { suggestPayment } from '@/lib/db/payment-suggestions';
 import { recordPayment } from '@/lib/db/payment-writes';
-import { getPaymentHistory, suggestPayment } from '@/lib/db/payments';
+import { getPaymentHistory } from '@/lib/db/payments';
 import { prepareDatabase } from '@/lib/db/prepare';
 import { saveProperty } from '@/lib/db/properties';
 import { createSettings } from '@/lib/db/settings';
@@ -60,7 +61,7 @@ export function givenInstalment(
 }
 
 export const givenExpense = (db, expense = {}) =>
-  saveExpense(db, { date: TODAY, category: 'repairs', amount: 100_00, ...expense });
+  saveExpense(db, { date: TODAY, category: 'repairs', amount: 100_00, ...expense }, TODAY);
 
 /** The tenant's months, oldest first. */
 export const monthsOf = (db, tenantId, today = TODAY) =>

@@ -31,7 +31,6 @@ export const expenseRepeats = sqliteTable(
   {
     ...expenseColumns(),
     frequency: text('frequency', { enum: ['monthly', 'yearly'] }).notNull(),
-    /** Occurrences count from here, so that the 31st returns after a short month. */
     firstOn: text('first_on').notNull(),
     nextOn: text('next_on').notNull(),
   },

@@ -8,6 +8,7 @@ import { figures } from './figures';
 import { inspections } from './inspections';
 import { maintenance } from './maintenance';
 import { more } from './more';
+import { notes } from './notes';
 import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { properties } from './properties';
@@ -17,6 +18,7 @@ import { reports } from './reports';
 import { screening } from './screening';
 import { settings } from './settings';
 import { shell } from './shell';
+import { tenancy } from './tenancy';
 import { tenants } from './tenants';
 import { validation } from './validation';
 
@@ -31,6 +33,7 @@ export const en = {
   inspections,
   maintenance,
   more,
+  notes,
   onboarding,
   paywall,
   properties,
@@ -40,6 +43,7 @@ export const en = {
   screening,
   settings,
   shell,
+  tenancy,
   tenants,
   validation,
 };

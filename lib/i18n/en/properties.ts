@@ -1,6 +1,4 @@
 export const properties = {
-  count_one: '{{count}} property',
-  count_other: '{{count}} properties',
   add: 'Add property',
   edit: 'Edit property',
   delete: 'Delete property',
@@ -36,20 +34,4 @@ export const properties = {
   deleteTitle: 'Delete {{name}}?',
   deleteAlone: "It has no other records. This can't be undone.",
   deleteWithRecords: "This also deletes {{records}}. It can't be undone.",
-  records: {
-    tenants_one: '{{count}} tenant',
-    tenants_other: '{{count}} tenants',
-    payments_one: '{{count}} payment',
-    payments_other: '{{count}} payments',
-    expenses_one: '{{count}} expense',
-    expenses_other: '{{count}} expenses',
-    documents_one: '{{count}} document',
-    documents_other: '{{count}} documents',
-    inspections_one: '{{count}} inspection',
-    inspections_other: '{{count}} inspections',
-    maintenanceRequests_one: '{{count}} maintenance request',
-    maintenanceRequests_other: '{{count}} maintenance requests',
-    applicants_one: '{{count}} applicant',
-    applicants_other: '{{count}} applicants',
-  },
 } as const;

@@ -7,6 +7,7 @@ export const validation = {
   tooManyDecimals_one: '{{currency}} has only {{count}} decimal',
   tooManyDecimals_other: '{{currency}} has only {{count}} decimals',
   tooLarge: 'An amount can have at most {{max}} whole digits',
+  atMost: "Can't be more than {{amount}}",
   notNegative: "Can't be less than 0",
   amountPositive: 'Amount must be greater than 0',
   rentPositive: 'Rent must be greater than 0',

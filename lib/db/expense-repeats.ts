@@ -1,0 +1,65 @@
+import { eq, getTableColumns, lte } from 'drizzle-orm';
+
+import type { Day } from '@/lib/rules/calendar';
+import { occurrenceAfter } from '@/lib/rules/repeats';
+
+import { type Database, saveRow } from './database';
+import { refuseIfSold } from './properties';
+import { expenseRepeats, expenses, properties } from './schema';
+
+export type ExpenseRepeat = typeof expenseRepeats.$inferSelect;
+
+type Occurrence = typeof expenses.$inferInsert;
+
+const whatRepeats = ({ propertyId, category, amount, vendor, note }: Omit<Occurrence, 'date'>) => ({
+  propertyId,
+  category,
+  amount,
+  vendor,
+  note,
+});
+
+/** Returns the repeat's id, for the expense that is its first occurrence. */
+export function startRepeat(
+  tx: Database,
+  first: Occurrence,
+  frequency: ExpenseRepeat['frequency'],
+) {
+  if (first.propertyId) refuseIfSold(tx, first.propertyId);
+  const schedule = { frequency, firstOn: first.date };
+  return saveRow(tx, expenseRepeats, {
+    ...whatRepeats(first),
+    ...schedule,
+    nextOn: occurrenceAfter(first.date, schedule),
+  });
+}
+
+export function catchUpRepeats(tx: Database, today: Day) {
+  for (const repeat of tx
+    .select()
+    .from(expenseRepeats)
+    .where(lte(expenseRepeats.nextOn, today))
+    .all()) {
+    let { nextOn } = repeat;
+    while (nextOn <= today) {
+      tx.insert(expenses)
+        .values({ ...whatRepeats(repeat), date: nextOn, repeatId: repeat.id })
+        .run();
+      nextOn = occurrenceAfter(nextOn, repeat);
+    }
+    tx.update(expenseRepeats).set({ nextOn }).where(eq(expenseRepeats.id, repeat.id)).run();
+  }
+}
+
+export const listRepeats = (db: Database) =>
+  db
+    .select({ ...getTableColumns(expenseRepeats), propertyName: properties.name })
+    .from(expenseRepeats)
+    .leftJoin(properties, eq(properties.id, expenseRepeats.propertyId))
+    .orderBy(expenseRepeats.nextOn)
+    .all();
+
+/** The occurrences so far stay. */
+export function stopRepeat(db: Database, id: string) {
+  db.delete(expenseRepeats).where(eq(expenseRepeats.id, id)).run();
+}
