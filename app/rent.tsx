@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MarkPaidButton } from '@/components/rent/mark-paid-button';
 import { PaymentLine } from '@/components/rent/payment-line';
 import {
   matchesFilter,
@@ -47,6 +48,9 @@ export default function RentScreen() {
             title={payment.tenantName}
             caption={payment.propertyName}
           />
+          {payment.status !== 'paid' && (
+            <MarkPaidButton tenantId={payment.tenantId} name={payment.tenantName} />
+          )}
         </Card>
       )}
       empty={

@@ -37,7 +37,16 @@ export default function ExpensesScreen() {
       isTab
       title={t('expenses.title')}
       subtitle={t('expenses.subtitle')}
-      actions={rows.length > 0 && <IconButton {...add} look="primary" />}
+      actions={
+        <>
+          <IconButton
+            label={t('expenses.repeating')}
+            icon="repeat"
+            onPress={() => router.push('/repeating-expenses')}
+          />
+          {rows.length > 0 && <IconButton {...add} look="primary" />}
+        </>
+      }
       items={rows}
       renderItem={(expense) => (
         <Card>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { EndedLeases } from '@/components/dashboard/ended-leases';
 import { LateTenants } from '@/components/dashboard/late-tenants';
 import { LeaseEnds } from '@/components/dashboard/lease-ends';
 import { MonthFigures } from '@/components/dashboard/month-figures';
@@ -55,6 +56,7 @@ export default function DashboardScreen() {
                 <LateTenants tenants={dashboard.lateTenants} />
               </RiseIn>
             )}
+            <EndedLeases tenants={dashboard.endedLeases} />
           </>
         }
         second={

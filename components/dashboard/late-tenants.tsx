@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { MarkPaidButton } from '@/components/rent/mark-paid-button';
 import { RentStatusBadge } from '@/components/rent/rent-status-badge';
 import { Initials } from '@/components/ui/initials';
 import { Row } from '@/components/ui/row';
@@ -22,23 +24,25 @@ export function LateTenants({ tenants }: { tenants: LateTenant[] }) {
       rowLimit={rowLimit}
     >
       {tenants.slice(0, rowLimit.limit).map((tenant) => (
-        <Row
-          key={tenant.id}
-          leading={<Initials name={tenant.fullName} />}
-          title={tenant.fullName}
-          captions={[
-            joinFacts(
-              tenant.propertyName,
-              tenant.status === 'former' && t('tenants.statuses.former'),
-            ),
-            t('rent.dueOn', { date: dates.day(tenant.lateSince) }),
-            tenant.balance !== tenant.amountLate &&
-              t('dashboard.balance', { amount: money.format(tenant.balance) }),
-          ]}
-          value={money.format(tenant.amountLate)}
-          trailing={<RentStatusBadge status="late" />}
-          onPress={() => router.push(`/tenants/${tenant.id}`)}
-        />
+        <View key={tenant.id}>
+          <Row
+            leading={<Initials name={tenant.fullName} />}
+            title={tenant.fullName}
+            captions={[
+              joinFacts(
+                tenant.propertyName,
+                tenant.status === 'former' && t('tenants.statuses.former'),
+              ),
+              t('rent.dueOn', { date: dates.day(tenant.lateSince) }),
+              tenant.balance !== tenant.amountLate &&
+                t('dashboard.balance', { amount: money.format(tenant.balance) }),
+            ]}
+            value={money.format(tenant.amountLate)}
+            trailing={<RentStatusBadge status="late" />}
+            onPress={() => router.push(`/tenants/${tenant.id}`)}
+          />
+          <MarkPaidButton tenantId={tenant.id} name={tenant.fullName} />
+        </View>
       ))}
     </Section>
   );

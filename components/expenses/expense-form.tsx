@@ -19,6 +19,7 @@ import { expenseSchema } from '@/lib/validations/expense';
 
 import { CATEGORY_ICONS } from './category-icons';
 import { ReceiptField } from './receipt-field';
+import { RepeatField } from './repeat-field';
 
 export function ExpenseForm({
   expense,
@@ -39,6 +40,7 @@ export function ExpenseForm({
     date: expense?.date ?? today,
     vendor: expense?.vendor ?? '',
     note: expense?.note ?? '',
+    repeats: 'never',
     receipts: expense?.receipt ? [expense.receipt] : [],
   });
 
@@ -87,6 +89,7 @@ export function ExpenseForm({
         <DateField name="date" label={t('expenses.date')} required />
         <TextField name="vendor" label={t('expenses.vendor')} kind="name" />
         <TextField name="note" label={t('common.note')} kind="paragraph" />
+        <RepeatField repeatId={expense?.repeatId} />
         <ReceiptField savedId={expense?.documentId} />
       </TitledCard>
     </FormScreen>

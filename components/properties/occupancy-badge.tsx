@@ -5,6 +5,7 @@ import type { PropertySummary } from '@/lib/db/properties';
 
 export function OccupancyBadge({ property }: { property: PropertySummary }) {
   const { t } = useTranslation();
+  if (property.soldOn) return <Badge label={t('tenancy.sold')} />;
   return property.isOccupied ? (
     <Badge label={t('properties.occupied')} tone="success" />
   ) : (

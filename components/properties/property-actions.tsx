@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { askToDelete } from '@/components/ui/dialog';
 import { RecordActions } from '@/components/ui/record-actions';
 import type { Property } from '@/lib/db/schema';
-import { useCountPropertyRecords, useRemoveProperty } from '@/lib/hooks/use-properties';
+import {
+  useCountPropertyRecords,
+  useMarkAsNotSold,
+  useRemoveProperty,
+} from '@/lib/hooks/use-properties';
+import { describeCounts } from '@/lib/i18n/describe-counts';
 
 export function PropertyActions({
-  property,
+  property: { id, name, soldOn },
   onDeleted,
 }: {
   property: Property;
@@ -16,29 +21,31 @@ export function PropertyActions({
   const { t } = useTranslation();
   const countRecords = useCountPropertyRecords();
   const removeProperty = useRemoveProperty();
+  const markAsNotSold = useMarkAsNotSold();
+  const sell = {
+    label: t('tenancy.markAsSold'),
+    onPress: () => router.push(`/properties/${id}/sold`),
+  };
+  const unsell = { label: t('tenancy.markAsNotSold'), onPress: () => markAsNotSold.run(id) };
 
   function confirmDelete() {
-    const records = countRecords(property.id)
-      .filter(({ count }) => count > 0)
-      .map(({ kind, count }) => t(`properties.records.${kind}`, { count }))
-      .join(', ');
+    const records = describeCounts(countRecords(id));
+    const warning = records
+      ? t('properties.deleteWithRecords', { records })
+      : t('properties.deleteAlone');
     askToDelete({
-      title: t('properties.deleteTitle', { name: property.name }),
-      message: records
-        ? t('properties.deleteWithRecords', { records })
-        : t('properties.deleteAlone'),
-      onDelete: () => removeProperty.run(property.id, onDeleted),
+      title: t('properties.deleteTitle', { name }),
+      message: soldOn ? warning : `${warning}\n\n${t('tenancy.soldInstead')}`,
+      alternative: soldOn ? undefined : sell,
+      onDelete: () => removeProperty.run(id, onDeleted),
     });
   }
 
   return (
     <RecordActions
-      edit={{
-        label: t('properties.edit'),
-        onPress: () => router.push(`/properties/${property.id}/edit`),
-      }}
-      title={property.name}
-      actions={[]}
+      title={name}
+      edit={{ label: t('properties.edit'), onPress: () => router.push(`/properties/${id}/edit`) }}
+      actions={[{ ...(soldOn ? unsell : sell), icon: 'pricetag-outline' }]}
       remove={{ label: t('properties.delete'), onPress: confirmDelete }}
     />
   );

@@ -10,7 +10,7 @@ import { useFormats } from '@/lib/hooks/use-formats';
 
 export function PropertyFigures({ property }: { property: PropertySummary }) {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const { money, dates } = useFormats();
   const { rentCollected, rentDue, monthlyRent, reminderDay, purchasePrice } = property;
   return (
     <RowsCard>
@@ -32,6 +32,7 @@ export function PropertyFigures({ property }: { property: PropertySummary }) {
         {purchasePrice !== null && (
           <Fact label={t('properties.purchasePrice')} value={money.format(purchasePrice)} />
         )}
+        <Fact label={t('tenancy.soldOn')} value={property.soldOn && dates.day(property.soldOn)} />
       </View>
     </RowsCard>
   );

@@ -23,7 +23,7 @@ export function PropertyList({ selectedId, onSelect }: ListPaneProps) {
     <ListScreen
       isTab
       title={t('shell.tabs.properties')}
-      subtitle={t('properties.count', { count: properties.length })}
+      subtitle={t('common.records.properties', { count: properties.length })}
       actions={properties.length > 0 && <IconButton {...add} look="primary" />}
       items={properties.filter((property) =>
         matchesSearch(`${property.name} ${fullAddress(property)}`, search),

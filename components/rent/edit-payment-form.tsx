@@ -1,12 +1,13 @@
+import { router } from 'expo-router';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { openReport } from '@/components/reports/open-report';
+import { MoreButton } from '@/components/ui/action-sheet';
 import { Button, IconButton } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
-import type { PaymentDetails } from '@/lib/db/payments';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useEditPayment, useRemovePayment } from '@/lib/hooks/use-payments';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
@@ -16,9 +17,10 @@ import { useToday } from '@/lib/stores/today';
 import { editedPaymentSchema, toInstalmentFields } from '@/lib/validations/payment';
 
 import { InstalmentFields } from './instalment-fields';
+import type { PaymentProps } from './payment-route';
 import { SettlementNotice } from './settlement-notice';
 
-export function EditPaymentForm({ payment }: { payment: PaymentDetails }) {
+export function EditPaymentForm({ payment }: PaymentProps) {
   const { t } = useTranslation();
   const { money, dates } = useFormats();
   const editPayment = useEditPayment();
@@ -39,6 +41,23 @@ export function EditPaymentForm({ payment }: { payment: PaymentDetails }) {
       subtitle={joinFacts(payment.tenantName, payment.propertyName)}
       form={form}
       save={(changes) => editPayment.runAsync({ ...changes, id: payment.id })}
+      actions={
+        <MoreButton
+          title={month}
+          actions={[
+            {
+              label: t('rent.addLateFee'),
+              icon: 'add-circle-outline',
+              onPress: () => router.replace(`/payments/${payment.id}/late-fee`),
+            },
+            payment.amountDue > 0 && {
+              label: t('rent.waive'),
+              icon: 'remove-circle-outline',
+              onPress: () => router.replace(`/payments/${payment.id}/waive`),
+            },
+          ]}
+        />
+      }
       deletion={{
         label: t('rent.delete'),
         title: t('rent.deleteTitle', { month }),

@@ -13,11 +13,7 @@ export function InstalmentFields({ prefix = '' }: { prefix?: string }) {
     <>
       <TextField name={`${prefix}amount`} label={t('rent.amountPaid')} kind="amount" required />
       <DateField name={`${prefix}paidOn`} label={t('rent.datePaid')} required />
-      <ChipsField
-        name={`${prefix}method`}
-        label={t('rent.method')}
-        options={INSTALMENT_METHODS.map((value) => ({ value, label: t(`rent.methods.${value}`) }))}
-      />
+      <MethodField name={`${prefix}method`} />
       <ChipsField
         name={`${prefix}direction`}
         label={t('rent.direction')}
@@ -25,5 +21,16 @@ export function InstalmentFields({ prefix = '' }: { prefix?: string }) {
       />
       <TextField name={`${prefix}note`} label={t('common.note')} />
     </>
+  );
+}
+
+export function MethodField({ name }: { name: string }) {
+  const { t } = useTranslation();
+  return (
+    <ChipsField
+      name={name}
+      label={t('rent.method')}
+      options={INSTALMENT_METHODS.map((value) => ({ value, label: t(`rent.methods.${value}`) }))}
+    />
   );
 }

@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
-import type { PaymentDetails } from '@/lib/db/payments';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { sumOf } from '@/lib/rules/money';
 import { amountOwed } from '@/lib/rules/rent-status';
 
+import type { PaymentProps } from './payment-route';
+
 /** Says how a month stands, which its own instalments alone do not show. */
-export function SettlementNotice({ payment }: { payment: PaymentDetails }) {
+export function SettlementNotice({ payment }: PaymentProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const owed = amountOwed(payment);

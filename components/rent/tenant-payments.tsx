@@ -10,7 +10,7 @@ import { PaymentLine } from './payment-line';
 export function TenantPayments({ tenantId }: { tenantId: string }) {
   const { t } = useTranslation();
   const { dates } = useFormats();
-  const rowLimit = useRowLimit(6);
+  const rowLimit = useRowLimit(4);
   const { count, rows } = usePaymentHistory({ tenantId, limit: rowLimit.limit });
   return (
     <Section

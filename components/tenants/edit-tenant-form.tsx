@@ -1,19 +1,26 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ChipsField } from '@/components/ui/form/choice-fields';
 import { FormScreen } from '@/components/ui/form/form-screen';
-import type { TenantDetails } from '@/lib/db/tenants';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useEditTenant } from '@/lib/hooks/use-tenants';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
-import { tenantSchema, toTenantFields } from '@/lib/validations/tenant';
+import { RENT_STARTS } from '@/lib/rules/tenancy';
+import { rent } from '@/lib/validations/fields';
+import { editedTenantSchema, toTenantFields } from '@/lib/validations/tenant';
 
 import { TenantFormFields } from './tenant-form-fields';
+import type { TenantProps } from './tenant-route';
 
-export function EditTenantForm({ tenant }: { tenant: TenantDetails }) {
+export function EditTenantForm({ tenant }: TenantProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const editTenant = useEditTenant();
-  const form = useZodForm(tenantSchema(money), toTenantFields(tenant, money));
+  const form = useZodForm(editedTenantSchema(money), {
+    ...toTenantFields(tenant, money),
+    rentStarts: 'nextMonth',
+  });
 
   return (
     <FormScreen
@@ -22,7 +29,26 @@ export function EditTenantForm({ tenant }: { tenant: TenantDetails }) {
       form={form}
       save={({ propertyId, ...changes }) => editTenant.runAsync({ ...changes, id: tenant.id })}
     >
-      <TenantFormFields />
+      <TenantFormFields belowRent={<RentStartField tenant={tenant} />} />
     </FormScreen>
+  );
+}
+
+function RentStartField({ tenant }: TenantProps) {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const newRent = rent(money).safeParse(useWatch({ name: 'monthlyRent' })).data;
+  if (newRent === tenant.monthlyRent) return null;
+  return (
+    <ChipsField
+      name="rentStarts"
+      label={t('tenancy.rentStarts')}
+      hint={t('tenancy.rentStartsHint')}
+      options={RENT_STARTS.map((value) => ({
+        value,
+        label: t(`tenancy.rentStartChoices.${value}`),
+      }))}
+      required
+    />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { usePropertyChoice } from '@/components/properties/property-choice';
+import { SharedRentHint } from '@/components/tenancy/shared-rent-hint';
 import { SelectField } from '@/components/ui/form/choice-fields';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import type { TenantInput } from '@/lib/db/tenant-writes';
@@ -42,15 +43,18 @@ export function NewTenantForm({ prefill, save }: Props) {
       save={save}
       onSaved={(id) => router.replace(`/tenants/${id}`)}
     >
-      <TenantFormFields>
-        <SelectField
-          name="propertyId"
-          label={t('properties.property')}
-          options={options}
-          onChosen={takeRentOf}
-          required
-        />
-      </TenantFormFields>
+      <TenantFormFields
+        aboveRent={
+          <SelectField
+            name="propertyId"
+            label={t('properties.property')}
+            options={options}
+            onChosen={takeRentOf}
+            required
+          />
+        }
+        belowRent={<SharedRentHint />}
+      />
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { openReport } from '@/components/reports/open-report';
 import { askToDelete } from '@/components/ui/dialog';
 import { RecordActions } from '@/components/ui/record-actions';
 import type { TenantDetails } from '@/lib/db/tenants';
+import { useMissingMonths } from '@/lib/hooks/use-tenancy';
 import { useRemoveTenant } from '@/lib/hooks/use-tenants';
 import { earlier, monthOf, monthRange } from '@/lib/rules/calendar';
 import { useToday } from '@/lib/stores/today';
@@ -18,6 +19,7 @@ export function TenantActions({
 }) {
   const { t } = useTranslation();
   const today = useToday();
+  const missing = useMissingMonths(tenant);
   const removeTenant = useRemoveTenant();
 
   const openStatement = () =>
@@ -40,6 +42,22 @@ export function TenantActions({
       edit={{ label: t('tenants.edit'), onPress: () => router.push(`/tenants/${tenant.id}/edit`) }}
       title={tenant.fullName}
       actions={[
+        tenant.status !== 'former' && {
+          label: t('tenancy.moveOut'),
+          icon: 'exit-outline',
+          onPress: () => router.push(`/tenants/${tenant.id}/move-out`),
+        },
+        tenant.status !== 'former' &&
+          tenant.leaseEnd !== null && {
+            label: t('tenancy.renewLease'),
+            icon: 'refresh-outline',
+            onPress: () => router.push(`/tenants/${tenant.id}/renew`),
+          },
+        missing.months.length > 0 && {
+          label: t('tenancy.addEarlierMonths'),
+          icon: 'time-outline',
+          onPress: () => router.push(`/tenants/${tenant.id}/earlier-months`),
+        },
         {
           label: t('reports.types.statement.title'),
           icon: 'document-text-outline',

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { CommunicationLog } from '@/components/notes/communication-log';
 import { PermissionBanner } from '@/components/reminders/permission-banner';
 import { TenantPayments } from '@/components/rent/tenant-payments';
+import { TenancyOffers } from '@/components/tenancy/offers';
 import { TitledCard } from '@/components/ui/card';
 import { NotFound } from '@/components/ui/not-found';
 import { Fact } from '@/components/ui/row';
@@ -19,13 +21,15 @@ export function TenantDetail({ id, onDeleted }: DetailPaneProps) {
   const { money, dates } = useFormats();
   const tenant = useTenantDetails(id);
   if (!tenant) return <NotFound />;
-  const { leaseStart, leaseEnd, monthlyRent, deposit } = tenant;
+  const { leaseStart, leaseEnd, monthlyRent, deposit, depositRefunded, depositSettledOn } = tenant;
 
   return (
     <Screen actions={!tenant.deletedOn && <TenantActions tenant={tenant} onDeleted={onDeleted} />}>
       <TenantOverview tenant={tenant} />
+      <TenancyOffers tenant={tenant} />
       {leaseEnd !== null && tenant.status !== 'former' && <PermissionBanner />}
       <TenantPayments tenantId={id} />
+      {!tenant.deletedOn && <CommunicationLog tenantId={id} />}
       <TitledCard title={t('tenants.lease')} icon="key-outline">
         <Fact label={t('properties.property')} value={tenant.propertyName} />
         <Fact label={t('tenants.monthlyRent')} value={money.format(monthlyRent)} />
@@ -35,6 +39,13 @@ export function TenantDetail({ id, onDeleted }: DetailPaneProps) {
           value={leaseEnd ? dates.day(leaseEnd) : t('tenants.monthToMonth')}
         />
         {deposit !== null && <Fact label={t('tenants.deposit')} value={money.format(deposit)} />}
+        {depositRefunded !== null && (
+          <Fact label={t('tenancy.depositRefunded')} value={money.format(depositRefunded)} />
+        )}
+        <Fact
+          label={t('tenancy.settledOn')}
+          value={depositSettledOn && dates.day(depositSettledOn)}
+        />
       </TitledCard>
       <ContactCard contact={tenant} />
     </Screen>

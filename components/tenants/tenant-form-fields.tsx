@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +12,14 @@ import type { TenantFields } from '@/lib/validations/tenant';
 
 import { ContactFields } from './contact-fields';
 
-/** What adding and editing a tenant share. Children go at the top of the lease card. */
-export function TenantFormFields({ children }: PropsWithChildren) {
+/** What adding and editing a tenant share. */
+export function TenantFormFields({
+  aboveRent,
+  belowRent,
+}: {
+  aboveRent?: ReactNode;
+  belowRent: ReactNode;
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -21,8 +27,9 @@ export function TenantFormFields({ children }: PropsWithChildren) {
         <ContactFields />
       </TitledCard>
       <TitledCard title={t('tenants.lease')} icon="key-outline">
-        {children}
+        {aboveRent}
         <TextField name="monthlyRent" label={t('tenants.monthlyRent')} kind="amount" required />
+        {belowRent}
         <TextField name="deposit" label={t('tenants.deposit')} kind="amount" />
         <LeaseTermFields />
         <LeaseReminderField />

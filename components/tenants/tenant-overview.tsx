@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SendReminderButton } from '@/components/notes/send-reminder-button';
 import { RentStatusBadge } from '@/components/rent/rent-status-badge';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -9,12 +10,13 @@ import { Card, Divider } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Initials } from '@/components/ui/initials';
 import { Text } from '@/components/ui/text';
-import type { TenantDetails } from '@/lib/db/tenants';
 import { useFormats } from '@/lib/hooks/use-formats';
+
+import type { TenantProps } from './tenant-route';
 
 const STATUS_TONES = { active: 'success', notice: 'warning', former: 'muted' } as const;
 
-export function TenantOverview({ tenant }: { tenant: TenantDetails }) {
+export function TenantOverview({ tenant }: TenantProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const { id, fullName, status, propertyName, balance, rentStatus } = tenant;
@@ -46,11 +48,31 @@ export function TenantOverview({ tenant }: { tenant: TenantDetails }) {
         />
         <RentStatusBadge status={rentStatus} />
       </View>
-      <Button
-        label={t('rent.record')}
-        icon="cash-outline"
-        onPress={() => router.push({ pathname: '/payments/new', params: { tenantId: id } })}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          small
+          className="grow"
+          label={t('rent.record')}
+          icon="cash-outline"
+          onPress={() => router.push({ pathname: '/payments/new', params: { tenantId: id } })}
+        />
+        {!tenant.deletedOn && <SecondAction tenant={tenant} />}
+      </View>
     </Card>
+  );
+}
+
+function SecondAction({ tenant }: TenantProps) {
+  const { t } = useTranslation();
+  if (tenant.rentStatus === 'late') return <SendReminderButton tenant={tenant} />;
+  return (
+    <Button
+      label={t('notes.add')}
+      icon="create-outline"
+      look="outline"
+      small
+      className="grow"
+      onPress={() => router.push(`/tenants/${tenant.id}/note`)}
+    />
   );
 }

@@ -9,6 +9,7 @@ const LOOKS = {
   primary: { box: 'border-accent-fill bg-accent-fill', tone: 'onFill', color: 'on-fill' },
   destructive: { box: 'border-danger-fill bg-danger-fill', tone: 'onFill', color: 'on-fill' },
   outline: { box: 'border-outline bg-card', tone: 'ink', color: 'ink' },
+  tinted: { box: 'border-accent-tint bg-accent-tint', tone: 'accent', color: 'accent-text' },
   quiet: { box: 'border-transparent', tone: 'accent', color: 'accent-text' },
 } as const;
 

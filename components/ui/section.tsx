@@ -13,7 +13,7 @@ type Props = PropsWithChildren<{
   title: string;
   /** How many rows there are, shown or not. */
   count: number;
-  emptyText: string;
+  emptyText?: string;
   add?: Action;
   rowLimit?: RowLimit;
 }>;

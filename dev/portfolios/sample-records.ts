@@ -1,6 +1,7 @@
 import { toByteArray } from 'base64-js';
 
 import { saveApplicant } from '@/lib/db/applicants';
+import { saveNote } from '@/lib/db/communication-notes';
 import type { Database } from '@/lib/db/database';
 import { saveDocument } from '@/lib/db/documents';
 import { saveExpense } from '@/lib/db/expense-writes';
@@ -14,7 +15,7 @@ import type { Files } from '@/lib/services/files';
 import type { SampleIds } from './sample';
 import sampleFiles from './sample-files.json';
 
-/** The sample portfolio's documents, inspections, repairs and applicants. */
+/** The sample portfolio's notes, documents, inspections, repairs and applicants. */
 export function addSampleRecords(
   db: Database,
   files: Files,
@@ -46,14 +47,24 @@ export function addSampleRecords(
     propertyId: birch,
     tenantId: tenants.ben,
   });
-  saveExpense(db, {
-    date: today,
-    propertyId: birch,
-    category: 'repairs',
-    amount: 185_00,
-    vendor: 'Sample Plumbing',
-    note: 'Kitchen tap',
-    receipt: { ...store('receipt.jpg'), title: 'Sample Plumbing' },
+  saveExpense(
+    db,
+    {
+      date: today,
+      propertyId: birch,
+      category: 'repairs',
+      amount: 185_00,
+      vendor: 'Sample Plumbing',
+      note: 'Kitchen tap',
+      receipt: { ...store('receipt.jpg'), title: 'Sample Plumbing' },
+    },
+    today,
+  );
+  saveNote(db, {
+    tenantId: tenants.ben,
+    date: `${daysAgo(3)}T17:30:00`,
+    channel: 'call',
+    summary: 'Changed jobs. Will clear the arrears on Friday.',
   });
 
   saveInspection(db, {

@@ -4,7 +4,6 @@ import { saveProperty } from '@/lib/db/properties';
 import type { TenantInput } from '@/lib/db/tenant-writes';
 import {
   type Day,
-  listMonths,
   type Month,
   monthOf,
   monthRange,
@@ -161,26 +160,26 @@ function addTenants(db: Database, { alder, birch, cedar, dock, elm }: PropertyId
 }
 
 function addExpenses(db: Database, { alder, birch, cedar, dock, elm }: PropertyIds, today: Day) {
-  const add = (expense: ExpenseInput) => saveExpense(db, expense);
+  const add = (expense: ExpenseInput) => saveExpense(db, expense, today);
   const daysAgo = (days: number) => shiftDay(today, -days);
 
-  for (const month of listMonths(shiftMonth(monthOf(today), -14), monthOf(today))) {
-    const date = monthRange(month).from;
-    add({
-      date,
-      propertyId: alder,
-      category: 'mortgageInterest',
-      amount: 612_40,
-      vendor: 'Sample Bank',
-    });
-    add({
-      date,
-      propertyId: cedar,
-      category: 'utilities',
-      amount: 148_00,
-      vendor: 'Sample Energy',
-    });
-  }
+  const date = monthRange(shiftMonth(monthOf(today), -14)).from;
+  add({
+    date,
+    repeats: 'monthly',
+    propertyId: alder,
+    category: 'mortgageInterest',
+    amount: 612_40,
+    vendor: 'Sample Bank',
+  });
+  add({
+    date,
+    repeats: 'monthly',
+    propertyId: cedar,
+    category: 'utilities',
+    amount: 148_00,
+    vendor: 'Sample Energy',
+  });
   add({
     date: today,
     propertyId: null,

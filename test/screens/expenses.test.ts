@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBooks, givenExpense, givenProperty } from '@/test/support/books';
 import { choose, fill, pickDate, select, tap } from '@/test/support/landlord';
-import { launch } from '@/test/support/launch';
+import { launch, returnToForeground } from '@/test/support/launch';
 import { GERMANY } from '@/test/support/regions';
 
 let db;
@@ -89,4 +89,25 @@ test('an expense can be deleted', async () => {
   await tap('Delete');
 
   expect(screen.getByText('No expenses here')).toBeOnTheScreen();
+});
+
+describe('a monthly expense', () => {
+  beforeEach(async () => {
+    await launch({ db, url: '/expenses' });
+    await tap('Add expense');
+    await fill({ Amount: '50' });
+    await choose('Monthly');
+    await tap('Save');
+  });
+
+  test('is entered again next month', async () => {
+    await returnToForeground({ today: '2027-04-10' });
+    expect(total()).toHaveTextContent(/April.*\$50\.00/);
+  });
+
+  test('is not once it has been stopped', async () => {
+    for (const step of ['Repeating expenses', 'Stop repeating', 'Stop', 'Back']) await tap(step);
+    await returnToForeground({ today: '2027-04-10' });
+    expect(total()).toHaveTextContent(/April.*\$0\.00/);
+  });
 });

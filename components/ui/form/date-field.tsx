@@ -2,10 +2,9 @@ import { useController } from 'react-hook-form';
 
 import { useServices } from '@/lib/services/services';
 
-import { Field, type FieldProps } from './field';
+import { Field, type TypedFieldProps } from './field';
 
-/** `revalidates` names another field whose rule depends on this day. */
-export function DateField({ name, revalidates, ...labels }: FieldProps & { revalidates?: string }) {
+export function DateField({ name, revalidates, ...labels }: TypedFieldProps) {
   const { DateInput } = useServices();
   const { field, fieldState } = useController({ name, rules: { deps: revalidates } });
   return (

@@ -37,3 +37,6 @@ export function Field({ label, required, hint, error, children }: Props) {
     </View>
   );
 }
+
+/** `revalidates` names another field whose rule depends on this one. */
+export type TypedFieldProps = FieldProps & { revalidates?: string };

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -16,7 +16,8 @@ type Props<Fields extends FieldValues, Saved, Result> = PropsWithChildren<{
   form: UseFormReturn<Fields, unknown, Saved>;
   /** A write's `runAsync`, which shows its own failure. */
   save: (values: Saved) => Promise<Result>;
-  saveLabel?: string;
+  /** Icon buttons for the header, beside the delete button. */
+  actions?: ReactNode;
   /** Leaves the form. By default it goes back. */
   onSaved?: (result: Result, values: Saved) => void;
   deletion?: { label: string; title: string; message: string; run: () => Promise<unknown> };
@@ -25,7 +26,7 @@ type Props<Fields extends FieldValues, Saved, Result> = PropsWithChildren<{
 export function FormScreen<Fields extends FieldValues, Saved, Result>({
   form,
   save,
-  saveLabel,
+  actions,
   onSaved = goBack,
   deletion,
   children,
@@ -69,8 +70,16 @@ export function FormScreen<Fields extends FieldValues, Saved, Result>({
   return (
     <FormProvider {...form}>
       <DiscardGuard isLeaving={isLeaving} />
-      <FormPage footer={<SaveButton label={saveLabel ?? t('common.save')} onPress={submit} />}>
-        <ScreenHeader {...header} actions={deleteButton} />
+      <FormPage footer={<SaveButton label={t('common.save')} onPress={submit} />}>
+        <ScreenHeader
+          {...header}
+          actions={
+            <>
+              {deleteButton}
+              {actions}
+            </>
+          }
+        />
         {children}
       </FormPage>
     </FormProvider>

@@ -9,7 +9,7 @@ import { useFormats } from '@/lib/hooks/use-formats';
 
 import { Input, InputFrame } from '../input';
 import { Text } from '../text';
-import { Field, type FieldProps } from './field';
+import { Field, type TypedFieldProps } from './field';
 
 const NEXT_KEY = {
   returnKeyType: 'next',
@@ -28,16 +28,16 @@ const KINDS = {
   paragraph: { multiline: true, textAlignVertical: 'top' },
 } satisfies Record<string, TextInputProps>;
 
-type Props = FieldProps & { kind?: keyof typeof KINDS; autoFocus?: boolean };
+type Props = TypedFieldProps & { kind?: keyof typeof KINDS; autoFocus?: boolean };
 
 /** `kind` chooses the keyboard. An amount also shows the currency's sign. */
-export function TextField({ name, kind = 'line', autoFocus, ...labels }: Props) {
+export function TextField({ name, kind = 'line', autoFocus, revalidates, ...labels }: Props) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ name });
+  } = useController({ name, rules: { deps: revalidates } });
   const [isFocused, setIsFocused] = useState(false);
 
   return (
