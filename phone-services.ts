@@ -1,6 +1,6 @@
 import { SystemPdfPreview } from '@/components/documents/system-pdf-preview';
 import { SystemDateInput } from '@/components/ui/form/system-date-input';
-import { openPhoneDatabase } from '@/lib/services/database';
+import { openPhoneDatabase, openPhoneScratchDatabase } from '@/lib/services/database';
 import { phoneFiles } from '@/lib/services/files';
 import { phoneHaptics } from '@/lib/services/haptics';
 import { phoneLinks } from '@/lib/services/links';
@@ -16,6 +16,7 @@ import { storeBilling } from '@/modules/store-billing';
 
 export const createPhoneServices = (): Services => ({
   openDatabase: openPhoneDatabase,
+  openScratchDatabase: openPhoneScratchDatabase,
   region: readPhoneRegion(),
   haptics: phoneHaptics,
   focusScreenReader: focusPhoneScreenReader,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { BackupNudge } from '@/components/backup/backup-nudge';
 import { EndedLeases } from '@/components/dashboard/ended-leases';
 import { LateTenants } from '@/components/dashboard/late-tenants';
 import { LeaseEnds } from '@/components/dashboard/lease-ends';
@@ -57,6 +58,7 @@ export default function DashboardScreen() {
               </RiseIn>
             )}
             <EndedLeases tenants={dashboard.endedLeases} />
+            {hasProperties && <BackupNudge />}
           </>
         }
         second={

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppearanceSettings } from '@/components/settings/appearance-settings';
 import { BooksSettings } from '@/components/settings/books-settings';
-import { DeleteAllRow } from '@/components/settings/delete-all';
+import { DataSettings } from '@/components/settings/data-settings';
 import { SubscriptionSettings } from '@/components/settings/subscription-settings';
 import { Columns } from '@/components/ui/columns';
 import { MenuRow } from '@/components/ui/menu-row';
@@ -24,9 +24,7 @@ export default function SettingsScreen() {
         }
         second={
           <>
-            <MenuGroup title={t('settings.groups.data')}>
-              <DeleteAllRow />
-            </MenuGroup>
+            <DataSettings />
             <MenuGroup title={t('settings.groups.about')}>
               <MenuRow
                 icon="information-circle"

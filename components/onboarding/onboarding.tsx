@@ -1,6 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useRestore } from '@/components/backup/use-restore';
 import { CURRENCY_OPTIONS, monthOptions } from '@/components/settings/options';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -18,13 +19,19 @@ export function Onboarding() {
   const { t } = useTranslation();
   const { money, dates } = useFormats();
   const createSettings = useCreateSettings();
+  const restore = useRestore();
   const form = useZodForm(settingsSchema, { currency: money.currency, taxYearStartMonth: '1' });
   const getStarted = form.handleSubmit((settings) => createSettings.run(settings));
 
   return (
     <FormProvider {...form}>
       <FormPage
-        footer={<Button label={t('onboarding.getStarted')} onPress={() => void getStarted()} />}
+        footer={
+          <>
+            <Button label={t('onboarding.getStarted')} onPress={() => void getStarted()} />
+            <Button label={t('backup.restore')} look="quiet" small onPress={restore} />
+          </>
+        }
       >
         <Text variant="brand">{t('common.appName')}</Text>
         <Hero

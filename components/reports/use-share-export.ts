@@ -15,21 +15,18 @@ export function useShareExport() {
   const showFailure = useShowFailure();
   const isPreparing = useRef(false);
 
-  async function prepare(makeFile: (tools: ExportTools) => Promise<ExportedFile>) {
-    isPreparing.current = true;
-    try {
-      return await withProgress(t('reports.preparing'), (pace) =>
-        makeFile({ ...services, formats, pace }),
-      );
-    } finally {
-      isPreparing.current = false;
-    }
-  }
-
-  return (makeFile: Parameters<typeof prepare>[0]) => {
+  return <File extends ExportedFile>(
+    makeFile: (tools: ExportTools) => Promise<File>,
+    onShared?: (file: File) => void,
+  ) => {
     if (isPreparing.current) return;
-    prepare(makeFile)
-      .then(({ uri, mimeType }) => services.share(uri, mimeType))
+    isPreparing.current = true;
+    withProgress(t('reports.preparing'), (pace) => makeFile({ ...services, formats, pace }))
+      .finally(() => (isPreparing.current = false))
+      .then(async (file) => {
+        await services.share(file.uri, file.mimeType);
+        onShared?.(file);
+      })
       .catch(showFailure);
   };
 }

@@ -9,6 +9,7 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { openTab } from '@/components/ui/navigation';
 import { useDeleteAllData } from '@/lib/hooks/use-delete-all-data';
 import { useHaptic } from '@/lib/hooks/use-haptic';
+import { noteBackup } from '@/lib/stores/backup-status';
 import { closeOverlay, openOverlay } from '@/lib/stores/overlay';
 
 export function DeleteAllRow() {
@@ -38,7 +39,7 @@ function DeleteAllDialog() {
   function deleteEverything() {
     closeOverlay();
     openTab('/');
-    deleteAllData.run();
+    deleteAllData.run(undefined, () => noteBackup(null));
   }
 
   return (

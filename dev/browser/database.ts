@@ -3,12 +3,14 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
-import type { Database } from '@/lib/db/database';
+import type { Services } from '@/lib/services/services';
 
 const STORAGE_KEY = 'database';
 
 /** SQLite in memory, copied to IndexedDB after each write so that it survives a reload. */
-export async function loadBrowserDatabase(): Promise<Database> {
+export async function loadBrowserDatabases(): Promise<
+  Pick<Services, 'openDatabase' | 'openScratchDatabase'>
+> {
   const { Database: Connection } = await initSqlJs({ locateFile: () => wasmUrl });
   const connection = new Connection(await get<Uint8Array>(STORAGE_KEY));
   let isSaveQueued = false;
@@ -27,5 +29,12 @@ export async function loadBrowserDatabase(): Promise<Database> {
     queueMicrotask(save);
   }
 
-  return drizzle(connection, { logger: { logQuery } });
+  const db = drizzle(connection, { logger: { logQuery } });
+  return {
+    openDatabase: () => db,
+    openScratchDatabase() {
+      const scratch = new Connection();
+      return { db: drizzle(scratch), close: () => scratch.close() };
+    },
+  };
 }

@@ -4,7 +4,7 @@ import { readPhoneRegion } from '@/lib/services/region';
 import type { Services } from '@/lib/services/services';
 
 import { createNotificationsFake } from '../notifications-fake';
-import { loadBrowserDatabase } from './database';
+import { loadBrowserDatabases } from './database';
 import { BrowserDateInput } from './date-input';
 import { browserExports } from './exports';
 import { loadBrowserFiles } from './files';
@@ -14,12 +14,11 @@ import { browserPickers } from './pickers';
 const doNothing = () => Promise.resolve();
 
 export async function createBrowserServices(): Promise<Omit<Services, 'billing'>> {
-  const db = await loadBrowserDatabase();
   const files = await loadBrowserFiles();
   const notifications = createNotificationsFake();
   await notifications.requestPermission();
   return {
-    openDatabase: () => db,
+    ...(await loadBrowserDatabases()),
     region: readPhoneRegion(),
     haptics: { selection: doNothing, success: doNothing, warning: doNothing, error: doNothing },
     focusScreenReader: (view) => {

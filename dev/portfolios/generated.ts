@@ -3,7 +3,16 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import type { Database } from '@/lib/db/database';
 import { saveProperty } from '@/lib/db/properties';
-import { EXPENSE_CATEGORIES, expenses } from '@/lib/db/schema';
+import {
+  applicants,
+  documents,
+  EXPENSE_CATEGORIES,
+  expenses,
+  inspections,
+  maintenanceRequests,
+} from '@/lib/db/schema';
+import { PDF } from '@/lib/files/attachments';
+import { ATTACHMENTS_FOLDER } from '@/lib/files/folders';
 import {
   type Day,
   earlier,
@@ -53,6 +62,7 @@ export function addGeneratedPortfolio(
       });
       addTenancies(source, propertyId, monthlyRent);
       addExpenses(source, propertyId);
+      addYearlyRecords(source, propertyId);
     }
   });
 }
@@ -97,4 +107,48 @@ function addExpenses({ db, today, firstMonth, roll }: Source, propertyId: string
     })),
   );
   db.insert(expenses).values(rows).run();
+}
+
+/** One of each Pro record a year. The documents have no files, so they show as missing. */
+function addYearlyRecords({ db, today, firstMonth, roll }: Source, propertyId: string) {
+  for (let month = firstMonth; month <= monthOf(today); month = shiftMonth(month, 12)) {
+    const date = dueDate(month, roll(1, 28));
+    const fileUri = `${ATTACHMENTS_FOLDER}/${propertyId}-${month}.pdf`;
+    db.insert(documents)
+      .values({
+        propertyId,
+        title: `Sample policy ${month}`,
+        type: 'insurance',
+        fileUri,
+        mimeType: PDF,
+        sizeBytes: 0,
+      })
+      .run();
+    db.insert(inspections)
+      .values({
+        propertyId,
+        date,
+        type: 'routine',
+        status: 'completed',
+        score: roll(50, 100),
+        photoUris: [],
+      })
+      .run();
+    db.insert(maintenanceRequests)
+      .values({
+        propertyId,
+        title: 'Sample repair',
+        priority: 'normal',
+        openedOn: date,
+        ...(roll(1, 20) === 1 ? { status: 'open' } : { status: 'done', closedOn: date }),
+      })
+      .run();
+    db.insert(applicants)
+      .values({
+        propertyId,
+        fullName: `Sample Applicant ${roll(1000, 9999)}`,
+        decision: 'declined',
+      })
+      .run();
+  }
 }

@@ -9,6 +9,7 @@ import { saveInspection } from '@/lib/db/inspections';
 import { recordMaintenanceCost, saveMaintenance } from '@/lib/db/maintenance';
 import { JPEG, PDF } from '@/lib/files/attachments';
 import { ATTACHMENTS_FOLDER } from '@/lib/files/folders';
+import { writeFile } from '@/lib/files/write-file';
 import { type Day, shiftDay } from '@/lib/rules/calendar';
 import type { Files } from '@/lib/services/files';
 
@@ -28,9 +29,7 @@ export function addSampleRecords(
   function store(name: keyof typeof sampleFiles) {
     const fileUri = `${ATTACHMENTS_FOLDER}/${files.uniqueName()}-${name}`;
     const bytes = toByteArray(sampleFiles[name]);
-    const writer = files.openWriter(files.documentUri(fileUri));
-    writer.write(bytes);
-    writer.close();
+    writeFile(files, files.documentUri(fileUri), [bytes]);
     return { fileUri, mimeType: name.endsWith('.pdf') ? PDF : JPEG, sizeBytes: bytes.length };
   }
 

@@ -5,11 +5,14 @@ import { Refusal } from '@/lib/rules/refusal';
 import type { Database } from './database';
 import generated from './migrations/migrations';
 
-const MIGRATIONS: string[] = Object.values(generated.migrations);
+/** Append-only. A format version is a count of these. */
+export const MIGRATIONS: string[] = Object.values(generated.migrations);
 
-/** Brings a freshly opened connection up to date and turns on its safeguards. */
+/** Brings a connection up to date and turns on its safeguards. */
 export function prepareDatabase(db: Database, migrations = MIGRATIONS) {
   db.all(sql`pragma journal_mode = wal`);
+  // A save that has been shown as done then survives a flat battery.
+  db.run(sql`pragma synchronous = full`);
   // A deleted tenant's details are then zeroed in the file, and not only unlinked.
   db.all(sql`pragma secure_delete = on`);
   // With foreign keys on, a migration that rebuilds a table would delete that table's children.
@@ -19,14 +22,9 @@ export function prepareDatabase(db: Database, migrations = MIGRATIONS) {
   return db;
 }
 
-/** A database's format version is the number of migrations that it has had. */
-function formatVersion(db: Database) {
-  return db.all<{ user_version: number }>(sql`pragma user_version`)[0]?.user_version ?? 0;
-}
-
 // Drizzle's own migrator commits before foreign keys can be checked, and accepts a newer format.
 function migrate(db: Database, migrations: string[]) {
-  const version = formatVersion(db);
+  const version = db.all<{ user_version: number }>(sql`pragma user_version`)[0]?.user_version ?? 0;
   if (version === migrations.length) return;
   if (version > migrations.length) throw new Refusal('shell.newerData');
 
@@ -37,7 +35,7 @@ function migrate(db: Database, migrations: string[]) {
       }
     }
     if (tx.all(sql`pragma foreign_key_check`).length > 0) {
-      throw new Error('A migration would leave records without their parent');
+      throw new Error('Some records would be left without their parent');
     }
     tx.run(sql.raw(`pragma user_version = ${migrations.length}`));
   });

@@ -8,7 +8,7 @@ import type { PickedFile } from '@/lib/services/pickers';
 import type { Services } from '@/lib/services/services';
 import type { Attachment } from '@/lib/validations/attachment';
 
-import { exportUri } from './export-files';
+import { exportUri } from './export-uri';
 import { ATTACHMENTS_FOLDER } from './folders';
 import { tidy } from './tidy';
 

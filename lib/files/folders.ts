@@ -7,6 +7,7 @@ export const ATTACHMENTS_FOLDER = 'attachments';
 
 // In the cache.
 export const EXPORTS_FOLDER = 'exports';
+export const BACKUP_FOLDER = 'backup';
 export const RESTORE_FOLDER = 'restore';
 const EXPO_PRINT_FOLDER = 'Print';
 const EXPO_PICKER_FOLDERS = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
@@ -21,6 +22,7 @@ export const clearPickedFiles = (files: Files) => clearCacheFolders(files, EXPO_
 export const clearCachedFiles = (files: Files) =>
   clearCacheFolders(files, [
     EXPORTS_FOLDER,
+    BACKUP_FOLDER,
     RESTORE_FOLDER,
     EXPO_PRINT_FOLDER,
     ...EXPO_PICKER_FOLDERS,

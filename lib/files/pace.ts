@@ -26,3 +26,12 @@ export async function mapAtPace<Item, Result>(
   }
   return results;
 }
+
+/** For work measured in bytes: call the result with each amount as it is done. */
+export function countingPace(pace: Pace, total: number) {
+  let done = 0;
+  return (amount: number) => {
+    done += amount;
+    return pace(done / total);
+  };
+}

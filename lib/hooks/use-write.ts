@@ -4,8 +4,9 @@ import type { Database } from '@/lib/db/database';
 import { t } from '@/lib/i18n';
 import { describeError } from '@/lib/i18n/describe-error';
 import type { Day } from '@/lib/rules/calendar';
+import { noteChange } from '@/lib/stores/backup-status';
 import { showToast } from '@/lib/stores/toast';
-import { refreshToday } from '@/lib/stores/today';
+import { refreshToday, useToday } from '@/lib/stores/today';
 
 import { useDatabase } from './use-database';
 import { useHaptic } from './use-haptic';
@@ -21,7 +22,10 @@ export function useWrite<Input, Result>(
   const haptic = useHaptic();
   const { mutateAsync, isPending } = useMutation({
     mutationFn: async (input: Input) => write(db, input, refreshToday()),
-    onSuccess: () => haptic('success'),
+    onSuccess: () => {
+      haptic('success');
+      noteChange(useToday.getState());
+    },
     onError: (error) => {
       haptic('error');
       reportFailedWrite(error);

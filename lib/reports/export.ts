@@ -1,5 +1,8 @@
-import { exportUri, writeText } from '@/lib/files/export-files';
+import { strToU8 } from 'fflate';
+
+import { exportUri } from '@/lib/files/export-uri';
 import type { Pace } from '@/lib/files/pace';
+import { writeFile } from '@/lib/files/write-file';
 import { t } from '@/lib/i18n';
 import type { Formats } from '@/lib/i18n/formats';
 import type { Services } from '@/lib/services/services';
@@ -30,7 +33,12 @@ export async function exportCsv(
   { files, formats, pace }: ExportTools,
 ): Promise<ExportedFile> {
   const uri = exportUri(files, nameParts(report), 'csv');
-  writeText(files, uri, await toCsv(report, formats.money, pace));
+  const chunks = await toCsv(report, formats.money, pace);
+  writeFile(
+    files,
+    uri,
+    chunks.map((text) => strToU8(text)),
+  );
   return { uri, mimeType: 'text/csv' };
 }
 

@@ -6,6 +6,14 @@ import type { Database } from '@/lib/db/database';
 export const openPhoneDatabase = (): Database =>
   drizzle(reusingStatements(openDatabaseSync('doorbook.db')));
 
+/** An empty database in memory, in which a backup is checked. */
+export type ScratchDatabase = { db: Database; close(): void };
+
+export function openPhoneScratchDatabase(): ScratchDatabase {
+  const connection = openDatabaseSync(':memory:', { useNewConnection: true });
+  return { db: drizzle(reusingStatements(connection)), close: () => connection.closeSync() };
+}
+
 /** Drizzle prepares a statement for every query and frees none, which would leak native memory. */
 function reusingStatements(connection: SQLiteDatabase): SQLiteDatabase {
   const statements = new Map<string, SQLiteStatement>();

@@ -3,6 +3,7 @@ import { type ComponentType, createContext, use } from 'react';
 import type { Database } from '@/lib/db/database';
 
 import type { Billing } from './billing';
+import type { ScratchDatabase } from './database';
 import type { DateInputProps } from './date-input';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
@@ -18,6 +19,7 @@ import type { Share } from './sharing';
 /** All that the app needs from the phone. An entry point hands these to `Root`. */
 export type Services = {
   openDatabase: () => Database;
+  openScratchDatabase: () => ScratchDatabase;
   region: Region;
   haptics: Haptics;
   focusScreenReader: FocusScreenReader;

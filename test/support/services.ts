@@ -2,6 +2,7 @@ import { SystemPdfPreview } from '@/components/documents/system-pdf-preview';
 import { SystemDateInput } from '@/components/ui/form/system-date-input';
 import { createBillingFake } from '@/dev/billing-fake';
 import { createMemoryFiles } from '@/dev/memory-files';
+import { openNodeScratchDatabase } from '@/dev/node-database';
 import { createNotificationsFake } from '@/dev/notifications-fake';
 
 import { US } from './regions';
@@ -17,6 +18,7 @@ export function createTestServices(db, files = createMemoryFiles()) {
 
   return {
     openDatabase: () => db,
+    openScratchDatabase: openNodeScratchDatabase,
     region: US,
     haptics: { selection: haptic(), success: haptic(), warning: haptic(), error: haptic() },
     focusScreenReader: jest.fn(),

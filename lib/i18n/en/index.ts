@@ -1,5 +1,6 @@
 import { articles } from './articles';
 import { attachments } from './attachments';
+import { backup } from './backup';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { documents } from './documents';
@@ -25,6 +26,7 @@ import { validation } from './validation';
 export const en = {
   articles,
   attachments,
+  backup,
   common,
   dashboard,
   documents,

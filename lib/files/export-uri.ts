@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-
 import { t } from '@/lib/i18n';
 import type { Files } from '@/lib/services/files';
 
@@ -15,13 +13,4 @@ export function exportUri(files: Files, parts: string[], extension: string) {
     .flatMap((part) => part.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
     .join('-');
   return files.cacheUri(`${EXPORTS_FOLDER}/${name || t('common.appName')}.${extension}`);
-}
-
-export function writeText(files: Files, uri: string, chunks: string[]) {
-  const writer = files.openWriter(uri);
-  try {
-    for (const chunk of chunks) writer.write(strToU8(chunk));
-  } finally {
-    writer.close();
-  }
 }
