@@ -59,7 +59,7 @@ export function ExpenseForm({
     <FormScreen
       title={t(expense ? 'expenses.edit' : 'expenses.add')}
       form={form}
-      save={(values) => saveExpense.runAsync({ ...values, id: expense?.id })}
+      save={(values) => saveExpense({ ...values, id: expense?.id })}
       onSaved={(_, { date }) => leave(date)}
       deletion={useExpenseDeletion(expense)}
     >

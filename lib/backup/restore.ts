@@ -5,9 +5,9 @@ import { insertRows, readAllRows, replaceAllRecords } from '@/lib/db/json-rows';
 import { MIGRATIONS, prepareDatabase } from '@/lib/db/prepare';
 import { countRecords } from '@/lib/db/record-counts';
 import { getSettings } from '@/lib/db/settings';
-import { removeStrayAttachments } from '@/lib/files/attachments';
 import { clearCacheFolders, RESTORE_FOLDER } from '@/lib/files/folders';
 import { countingPace, mapAtPace, type Pace } from '@/lib/files/pace';
+import { leavingNoStrayFiles } from '@/lib/files/stray-files';
 import { tidy } from '@/lib/files/tidy';
 import { currencyDigits } from '@/lib/rules/currencies';
 import { sumOf } from '@/lib/rules/money';
@@ -96,7 +96,7 @@ export async function restoreBackup(
   { manifest, rows }: CheckedBackup,
   { files, pace }: Pick<Tools, 'files' | 'pace'>,
 ) {
-  try {
+  await leavingNoStrayFiles(db, files, async () => {
     await mapAtPace(manifest.entries.filter(isAttachmentPath), pace, async (path) => {
       const [from, to] = [unpackedUri(files, path), files.documentUri(path)];
       // A name is never given to other contents, so only a damaged file is ever overwritten.
@@ -104,8 +104,5 @@ export async function restoreBackup(
     });
     replaceAllRecords(db, rows);
     tidy(() => eraseDeletedText(db));
-  } finally {
-    removeStrayAttachments(db, files);
-    clearCacheFolders(files, [RESTORE_FOLDER]);
-  }
+  }).finally(() => clearCacheFolders(files, [RESTORE_FOLDER]));
 }

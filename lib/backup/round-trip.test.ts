@@ -4,7 +4,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { addGeneratedPortfolio } from '@/dev/portfolios/generated';
 import { addSamplePortfolio } from '@/dev/portfolios/sample';
 import { MIGRATIONS } from '@/lib/db/prepare';
-import { removeStrayAttachments } from '@/lib/files/attachments';
+import { sweepIfInterrupted } from '@/lib/files/stray-files';
 import { backUp, check, createPhone, everythingOn, restore } from '@/test/support/backups';
 import { failOn, givenExpense, givenProperty, TODAY } from '@/test/support/books';
 import { givenDocument } from '@/test/support/records';
@@ -118,7 +118,7 @@ test('an app killed before the records are replaced has its old books at the nex
     void restore(newPhone, backup);
   });
 
-  removeStrayAttachments(newPhone.db, newPhone.files);
+  sweepIfInterrupted(newPhone.db, newPhone.files);
 
   expect(everythingOn(newPhone)).toEqual(before);
 });
@@ -127,7 +127,7 @@ test('an app killed after the records are replaced has the whole backup at the n
   const neverSweeps = { ...newPhone.files, remove() {} };
   await restore({ db: newPhone.db, files: neverSweeps }, await backUp(oldPhone));
 
-  removeStrayAttachments(newPhone.db, newPhone.files);
+  sweepIfInterrupted(newPhone.db, newPhone.files);
 
   expect(everythingOn(newPhone)).toEqual(everythingOn(oldPhone));
 });

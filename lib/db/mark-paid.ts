@@ -1,11 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Day, Month } from '@/lib/rules/calendar';
 
 import { type Database, mustExist } from './database';
 import { suggestPayment } from './payment-suggestions';
 import { recordPayment } from './payment-writes';
-import { isUnpaid } from './payments';
+import { isUnbalanced, isUnpaid } from './payments';
 import { instalments, payments } from './schema';
 import { settleTenant } from './settlement';
 
@@ -19,7 +19,8 @@ export const listOldestUnpaid = (db: Database) =>
       amountPaid: payments.amountPaid,
     })
     .from(payments)
-    .where(isUnpaid)
+    // The second condition follows from the first, and lets SQLite use the index by tenant.
+    .where(and(isUnpaid, isUnbalanced))
     .groupBy(payments.tenantId)
     .all();
 

@@ -1,33 +1,60 @@
-import { and, eq, gt, gte, inArray, isNull, lte, notExists, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  getTableColumns,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lte,
+  not,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { type Day, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import { finalMonth, monthsChanged, monthsOwed } from '@/lib/rules/tenancy';
 
 import { type Database, eqIfSet } from './database';
+import { isUnbalanced, isUnpaid } from './payments';
 import { instalments, payments, type Tenant, tenants } from './schema';
 import { settleTenant } from './settlement';
 
 /** Gives every month owed since the last visit its row, for one tenant or for all. */
 export function catchUpRent(tx: Database, today: Day, tenantId?: string) {
-  const behind = tx
+  const isBehind = and(
+    eqIfSet(tenants.id, tenantId),
+    isNull(tenants.deletedOn),
+    lte(tenants.leaseStart, today),
+    lte(tenants.nextBillingMonth, monthOf(today)),
+    or(eq(tenants.status, 'active'), lte(tenants.nextBillingMonth, tenants.leaseEnd)),
+  );
+  const credit = tx
     .select()
+    .from(payments)
+    .where(and(eq(payments.tenantId, tenants.id), isUnbalanced, not(isUnpaid)));
+  const behind = tx
+    .select({ ...getTableColumns(tenants), hasCredit: exists(credit).mapWith(Boolean) })
     .from(tenants)
-    .where(
-      and(
-        eqIfSet(tenants.id, tenantId),
-        isNull(tenants.deletedOn),
-        lte(tenants.leaseStart, today),
-        lte(tenants.nextBillingMonth, monthOf(today)),
-        or(eq(tenants.status, 'active'), lte(tenants.nextBillingMonth, tenants.leaseEnd)),
-      ),
-    )
+    .where(isBehind)
     .all();
+  if (behind.length === 0) return;
 
-  for (const tenant of behind) {
-    billMonths(tx, tenant, monthsOwed(tenant, tenant.nextBillingMonth, today));
-    markCaughtUp(tx, tenant, today);
-    settleTenant(tx, tenant.id);
-  }
+  billMonths(
+    tx,
+    behind.flatMap((tenant) =>
+      monthsOwed(tenant, tenant.nextBillingMonth, today).map((month) => ({ tenant, month })),
+    ),
+  );
+  tx.update(tenants)
+    .set({ nextBillingMonth: monthAfter(today) })
+    .where(isBehind)
+    .run();
+  // Without credit there is no money for a new month to take.
+  for (const { id } of behind.filter(({ hasCredit }) => hasCredit)) settleTenant(tx, id);
 }
 
 /** Makes a caught-up tenant's months follow a change of lease dates or status. */
@@ -40,7 +67,10 @@ export function rebillTenant(tx: Database, before: Tenant, after: Tenant, today:
     cancelMonths(tx, after, gt(payments.periodMonth, lastMonth));
   }
 
-  billMonths(tx, after, added);
+  billMonths(
+    tx,
+    added.map((month) => ({ tenant: after, month })),
+  );
   markCaughtUp(tx, after, today);
   settleTenant(tx, after.id);
 }
@@ -54,21 +84,21 @@ export function cancelAllMonths(tx: Database, tenant: Tenant) {
 }
 
 /** A month that already has its row keeps its amount due, or gets back the one it had. */
-export function billMonths(tx: Database, tenant: Tenant, months: Month[]) {
-  for (const periodMonth of months) {
-    tx.insert(payments)
-      .values({
-        tenantId: tenant.id,
-        propertyId: tenant.propertyId,
-        periodMonth,
-        amountDue: tenant.monthlyRent,
-      })
-      .onConflictDoUpdate({
-        target: [payments.tenantId, payments.periodMonth],
-        set: { amountDue: uncancelledDue, cancelledDue: null },
-      })
-      .run();
-  }
+export function billMonths(tx: Database, bills: { tenant: Tenant; month: Month }[]) {
+  const insert = tx
+    .insert(payments)
+    .values({
+      tenantId: sql.placeholder('id'),
+      propertyId: sql.placeholder('propertyId'),
+      periodMonth: sql.placeholder('month'),
+      amountDue: sql.placeholder('monthlyRent'),
+    })
+    .onConflictDoUpdate({
+      target: [payments.tenantId, payments.periodMonth],
+      set: { amountDue: uncancelledDue, cancelledDue: null },
+    })
+    .prepare();
+  for (const { tenant, month } of bills) insert.run({ ...tenant, month });
 }
 
 const uncancelledDue = sql`coalesce(${payments.cancelledDue}, ${payments.amountDue})`;
@@ -86,7 +116,9 @@ function cancelMonths(tx: Database, tenant: Tenant, months: SQL) {
 function markCaughtUp(tx: Database, tenant: Tenant, today: Day) {
   const hasBegun = tenant.leaseStart <= today;
   tx.update(tenants)
-    .set({ nextBillingMonth: shiftMonth(monthOf(today), hasBegun ? 1 : 0) })
+    .set({ nextBillingMonth: hasBegun ? monthAfter(today) : monthOf(today) })
     .where(eq(tenants.id, tenant.id))
     .run();
 }
+
+const monthAfter = (day: Day) => shiftMonth(monthOf(day), 1);

@@ -96,8 +96,12 @@ export function deletePayment(db: Database, id: string, today: Day) {
   db.transaction((tx) => {
     const deleted = mustExist(tx.delete(payments).where(eq(payments.id, id)).returning().get());
     const tenant = requireTenant(tx, deleted.tenantId);
-    if (tenant.status !== 'former')
-      billMonths(tx, tenant, monthsOwed(tenant, monthOf(today), today));
+    if (tenant.status !== 'former') {
+      billMonths(
+        tx,
+        monthsOwed(tenant, monthOf(today), today).map((month) => ({ tenant, month })),
+      );
+    }
     settleTenant(tx, tenant.id);
     forgetDeletedTenant(tx, tenant.id);
   });

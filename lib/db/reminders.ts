@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, isNull, not, or, type SQL } from 'drizzle-orm';
 
 import { type Day, monthOf } from '@/lib/rules/calendar';
 import { groupBy } from '@/lib/rules/lists';
@@ -10,7 +10,7 @@ import { payments, properties, tenants } from './schema';
 import { isCurrent } from './tenants';
 
 export function getReminderPlan(db: Database, today: Day) {
-  const monthsWhere = (condition: SQL) =>
+  const monthsWhere = (condition: SQL | undefined) =>
     db
       .select({
         tenantId: payments.tenantId,
@@ -20,8 +20,9 @@ export function getReminderPlan(db: Database, today: Day) {
       })
       .from(payments)
       .where(condition);
-  const months = monthsWhere(isUnbalanced)
-    .union(monthsWhere(gte(payments.periodMonth, monthOf(today))))
+  const isComing = gte(payments.periodMonth, monthOf(today));
+  const months = monthsWhere(and(isUnbalanced, not(isComing)))
+    .unionAll(monthsWhere(isComing))
     .all();
   const monthsByTenant = groupBy(months, (month) => month.tenantId);
 

@@ -1,7 +1,5 @@
 import { strFromU8 } from 'fflate';
 
-import { listAttachmentPaths } from '@/lib/db/attachment-paths';
-import type { Database } from '@/lib/db/database';
 import { Refusal } from '@/lib/rules/refusal';
 import type { Files } from '@/lib/services/files';
 import type { PickedFile } from '@/lib/services/pickers';
@@ -10,7 +8,6 @@ import type { Attachment } from '@/lib/validations/attachment';
 
 import { exportUri } from './export-uri';
 import { ATTACHMENTS_FOLDER } from './folders';
-import { tidy } from './tidy';
 
 export const PDF = 'application/pdf';
 export const JPEG = 'image/jpeg';
@@ -74,34 +71,4 @@ function startsLikePdf(files: Files, uri: string) {
   } finally {
     reader.close();
   }
-}
-
-/**
- * Stores newly picked files, then writes their record. Whether or not that commits, the only files
- * left afterwards are those that a row names.
- */
-export async function writeWithFiles<Result>(
-  db: Database,
-  files: Files,
-  attachments: Attachment[],
-  write: () => Result,
-) {
-  try {
-    for (const { pickedUri, fileUri } of attachments) {
-      if (pickedUri) await files.copy(pickedUri, files.documentUri(fileUri));
-    }
-    return write();
-  } finally {
-    removeStrayAttachments(db, files);
-  }
-}
-
-export function removeStrayAttachments(db: Database, files: Files) {
-  tidy(() => {
-    const inUse = new Set(listAttachmentPaths(db));
-    for (const name of files.listNames(files.documentUri(ATTACHMENTS_FOLDER))) {
-      const path = `${ATTACHMENTS_FOLDER}/${name}`;
-      if (!inUse.has(path)) files.remove(files.documentUri(path));
-    }
-  });
 }

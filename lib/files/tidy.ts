@@ -1,6 +1,6 @@
 /**
- * Runs housekeeping that follows a change already committed. Its failure must not be reported as
- * the change's, and the next launch sweeps up what it leaves.
+ * Runs the housekeeping around a change. If that fails the change itself has not, so the landlord
+ * must not be told that it has.
  */
 export function tidy(housekeeping: () => void) {
   try {

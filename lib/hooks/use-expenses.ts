@@ -1,5 +1,5 @@
 import { listRepeats, stopRepeat } from '@/lib/db/expense-repeats';
-import { deleteExpense, saveExpense } from '@/lib/db/expense-writes';
+import { deleteExpense, type ExpenseInput, saveExpense } from '@/lib/db/expense-writes';
 import {
   type ExpenseFilter,
   getExpense,
@@ -26,8 +26,13 @@ export const useExpenseHistory = (propertyId: string, limit: number) =>
 export const useExpenseDetails = (id: string) =>
   useRead(['expense', id], (db) => getExpense(db, id));
 
-export const useSaveExpense = () =>
-  useWriteWithFiles(saveExpense, ({ receipt }) => (receipt ? [receipt] : []));
+/** A new expense with no receipt is the daily case, and has no files to look after. */
+export function useSaveExpense() {
+  const plain = useWrite(saveExpense);
+  const withFiles = useWriteWithFiles(saveExpense, ({ receipt }) => (receipt ? [receipt] : []));
+  return (expense: ExpenseInput) =>
+    (expense.id || expense.receipt ? withFiles : plain).runAsync(expense);
+}
 
 export const useRemoveExpense = () => useWriteWithFiles(deleteExpense);
 

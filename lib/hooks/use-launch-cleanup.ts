@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { removeStrayAttachments } from '@/lib/files/attachments';
 import { clearCachedFiles } from '@/lib/files/folders';
+import { sweepIfInterrupted } from '@/lib/files/stray-files';
 import { useServices } from '@/lib/services/services';
 
 import { useDatabase } from './use-database';
@@ -12,6 +12,6 @@ export function useLaunchCleanup() {
   const { files } = useServices();
   useEffect(() => {
     clearCachedFiles(files);
-    removeStrayAttachments(db, files);
+    sweepIfInterrupted(db, files);
   }, [db, files]);
 }

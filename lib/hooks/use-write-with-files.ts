@@ -1,5 +1,5 @@
 import type { Database } from '@/lib/db/database';
-import { writeWithFiles } from '@/lib/files/attachments';
+import { leavingNoStrayFiles } from '@/lib/files/stray-files';
 import type { Day } from '@/lib/rules/calendar';
 import { useServices } from '@/lib/services/services';
 import type { Attachment } from '@/lib/validations/attachment';
@@ -13,6 +13,11 @@ export function useWriteWithFiles<Input, Result>(
 ) {
   const { files } = useServices();
   return useWrite((db, input: Input, today) =>
-    writeWithFiles(db, files, attachmentsOf?.(input) ?? [], () => write(db, input, today)),
+    leavingNoStrayFiles(db, files, async () => {
+      for (const { pickedUri, fileUri } of attachmentsOf?.(input) ?? []) {
+        if (pickedUri) await files.copy(pickedUri, files.documentUri(fileUri));
+      }
+      return write(db, input, today);
+    }),
   );
 }

@@ -8,6 +8,11 @@ import { CHECKLIST } from '@/lib/validations/applicant';
 import { type Report, toTable } from './report';
 import { type ReportContext, scopeOf } from './scope';
 
+// Looked up once, since a lookup for each cell would be most of a long list's time.
+const inspections = t('inspections', { returnObjects: true });
+const maintenance = t('maintenance', { returnObjects: true });
+const screening = t('screening', { returnObjects: true });
+
 /** A list holds every record, so its date is the day that it was made. */
 const asOfToday = ({ db, today }: ReportContext, propertyId?: string) =>
   scopeOf(db, { from: today, to: today, propertyId });
@@ -18,8 +23,8 @@ export const buildInspectionList = (context: ReportContext, propertyId?: string)
   ...toTable(listInspections(context.db, { propertyId, limit: NO_LIMIT }).rows, [
     { name: 'date', kind: 'day', cell: (row) => row.date },
     { name: 'property', cell: (row) => row.propertyName },
-    { name: 'type', cell: (row) => t(`inspections.types.${row.type}`) },
-    { name: 'status', cell: (row) => t(`inspections.statuses.${row.status}`) },
+    { name: 'type', cell: (row) => inspections.types[row.type] },
+    { name: 'status', cell: (row) => inspections.statuses[row.status] },
     { name: 'score', kind: 'count', cell: (row) => row.score },
     { name: 'photos', kind: 'count', cell: (row) => row.photoUris.length },
     { name: 'notes', cell: (row) => row.notes },
@@ -33,8 +38,8 @@ export const buildMaintenanceList = (context: ReportContext, propertyId?: string
     { name: 'opened', kind: 'day', cell: (row) => row.openedOn },
     { name: 'property', cell: (row) => row.propertyName },
     { name: 'title', cell: (row) => row.title },
-    { name: 'priority', cell: (row) => t(`maintenance.priorities.${row.priority}`) },
-    { name: 'status', cell: (row) => t(`maintenance.statuses.${row.status}`) },
+    { name: 'priority', cell: (row) => maintenance.priorities[row.priority] },
+    { name: 'status', cell: (row) => maintenance.statuses[row.status] },
     { name: 'cost', kind: 'amount', cell: (row) => row.cost, hasTotal: true },
     { name: 'closed', kind: 'day', cell: (row) => row.closedOn },
     { name: 'tenant', cell: (row) => row.tenantName },
@@ -55,11 +60,11 @@ export const buildApplicantList = (context: ReportContext, propertyId?: string):
       name: 'checks',
       cell: (row) =>
         CHECKLIST.filter((check) => row[check])
-          .map((check) => t(`screening.checks.${check}`))
+          .map((check) => screening.checks[check])
           .join(', '),
     },
     { name: 'score', kind: 'count', cell: (row) => row.score },
-    { name: 'decision', cell: (row) => t(`screening.decisions.${row.decision}`) },
+    { name: 'decision', cell: (row) => screening.decisions[row.decision] },
     { name: 'notes', cell: (row) => row.notes },
   ]),
 });

@@ -8,7 +8,7 @@ import {
   shiftMonth,
 } from './calendar';
 import { groupBy } from './lists';
-import type { MinorUnits } from './money';
+import { type MinorUnits, sumOf } from './money';
 import { amountOwed, dueDate } from './rent-status';
 import { settle } from './settlement';
 import { finalMonth, type Tenancy } from './tenancy';
@@ -23,45 +23,61 @@ type RemindedTenant = Tenancy & {
   monthlyRent: MinorUnits;
   leaseReminderDays: number;
   reminderDay: number | null;
-  /** Oldest first: each month that is not exactly paid, and each from this one on. */
+  /** Each month that is not exactly paid, and each from this one on. */
   months: { periodMonth: Month; amountDue: MinorUnits; amountPaid: MinorUnits }[];
 };
 
 /** The nearest reminders, one a day, as they would be if the app were never opened again. */
 export function planReminders<Tenant extends RemindedTenant>(tenants: Tenant[], today: Day) {
   const comingMonths = listMonths(monthOf(today), shiftMonth(monthOf(today), MONTHS_AHEAD));
-  const reasons = tenants
-    .flatMap((tenant) => [
-      ...rentReminderDays(tenant, comingMonths).map((day) => ({ day, tenant, isRent: true })),
-      ...leaseReminderDays(tenant).map((day) => ({ day, tenant, isRent: false })),
-    ])
-    .filter(({ day }) => day >= today);
+  const unpaidOn = rentReminders(tenants, comingMonths);
+  const leaseEndingOn = groupBy(tenants, leaseReminderDay);
 
-  return [...groupBy(reasons, ({ day }) => day)]
-    .sort(([a], [b]) => compareDays(a, b))
+  return [...new Set([...unpaidOn.keys(), ...leaseEndingOn.keys()])]
+    .filter((day) => day !== null)
+    .filter((day) => day >= today)
+    .sort()
     .slice(0, MAX_SCHEDULED)
-    .map(([day, merged]) => ({
+    .map((day) => ({
       day,
-      unpaid: merged.filter(({ isRent }) => isRent).map(({ tenant }) => tenant),
-      leaseEnding: merged.filter(({ isRent }) => !isRent).map(({ tenant }) => tenant),
+      unpaid: unpaidOn.get(day) ?? [],
+      leaseEnding: leaseEndingOn.get(day) ?? [],
     }));
 }
 
-function rentReminderDays(tenant: RemindedTenant, comingMonths: Month[]) {
-  if (tenant.reminderDay === null) return [];
-  const firstUnpaid = firstUnpaidMonth(tenant, comingMonths);
-  return comingMonths
-    .filter((month) => firstUnpaid !== undefined && month >= firstUnpaid)
-    .map((month) => dueDate(month, tenant.reminderDay))
-    .filter((day) => day >= tenant.leaseStart);
+function rentReminders<Tenant extends RemindedTenant>(tenants: Tenant[], comingMonths: Month[]) {
+  const unpaidOn = new Map<Day, Tenant[]>();
+  for (const [reminderDay, group] of groupBy(tenants, (tenant) => tenant.reminderDay)) {
+    if (reminderDay === null) continue;
+    const debts = group.map((tenant) => ({
+      tenant,
+      since: firstUnpaidMonth(tenant, comingMonths),
+    }));
+    for (const month of comingMonths) {
+      const day = dueDate(month, reminderDay);
+      const owing = debts.filter(
+        ({ tenant, since }) => since && since <= month && tenant.leaseStart <= day,
+      );
+      if (owing.length > 0)
+        unpaidOn.set(
+          day,
+          owing.map(({ tenant }) => tenant),
+        );
+    }
+  }
+  return unpaidOn;
 }
 
-/** Counts the months not yet billed, and the credit that will cover them. */
+/** Counts the months not yet billed, up to the first that credit cannot cover. */
 function firstUnpaidMonth(tenant: RemindedTenant, comingMonths: Month[]) {
   const lastMonth = finalMonth(tenant);
+  const credit = sumOf(tenant.months, ({ amountDue, amountPaid }) =>
+    Math.max(amountPaid - amountDue, 0),
+  );
   const unbilled = comingMonths
     .filter((month) => month >= monthOf(tenant.leaseStart) && month <= (lastMonth ?? month))
     .filter((month) => !tenant.months.some(({ periodMonth }) => periodMonth === month))
+    .slice(0, Math.floor(credit / tenant.monthlyRent) + 1)
     .map((periodMonth) => ({ periodMonth, amountDue: tenant.monthlyRent, amountPaid: 0 }));
 
   const months = [...tenant.months, ...unbilled]
@@ -74,5 +90,5 @@ function firstUnpaidMonth(tenant: RemindedTenant, comingMonths: Month[]) {
   return settle(months).find((month) => amountOwed(month) > 0)?.periodMonth;
 }
 
-const leaseReminderDays = ({ status, leaseEnd, leaseReminderDays: days }: RemindedTenant) =>
-  status === 'former' || leaseEnd === null ? [] : [shiftDay(leaseEnd, -days)];
+const leaseReminderDay = ({ status, leaseEnd, leaseReminderDays }: RemindedTenant) =>
+  status === 'former' || leaseEnd === null ? null : shiftDay(leaseEnd, -leaseReminderDays);

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createMemoryFiles } from '@/dev/memory-files';
 import { countRows } from '@/lib/db/database';
 import { documents } from '@/lib/db/schema';
+import { leavingNoStrayFiles } from '@/lib/files/stray-files';
 import { createBooks, failOn, givenTenant } from '@/test/support/books';
 import { choose, fill, select, tap } from '@/test/support/landlord';
 import { launchLapsed, launchPro } from '@/test/support/plans';
@@ -173,8 +174,9 @@ describe('a stored document', () => {
   });
 });
 
-test('launch sweeps up files that no record names, and old exports', async () => {
+test('launch sweeps up old exports, and the file of a save that was killed', async () => {
   givenDocument(db, files);
+  void leavingNoStrayFiles(db, files, () => new Promise(() => {}));
   files.write(files.documentUri('attachments/stray.jpg'), new Uint8Array(1));
   files.write(files.cacheUri('exports/report.csv'), new Uint8Array(1));
 
