@@ -41,7 +41,7 @@ export function ReportTable({ report: { columns, rows } }: { report: Report }) {
 
   return (
     <RowsCard>
-      <ScrollView horizontal contentContainerClassName="grow" persistentScrollbar>
+      <ScrollView role="table" horizontal contentContainerClassName="grow" persistentScrollbar>
         <View className="grow">
           <View aria-hidden className="flex-row bg-accent-tint px-1">
             {cells(headings, true)}

@@ -40,7 +40,7 @@ export function FigureButton({
     <Tappable
       aria-label={describeFigure(figure)}
       onPress={() => onPress()}
-      className={clsx('max-w-full gap-1', className)}
+      className={clsx('min-h-11 min-w-11 max-w-full justify-end gap-1', className)}
     >
       {children}
       <FigureLines {...figure} />

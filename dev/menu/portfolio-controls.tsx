@@ -2,6 +2,7 @@ import { toDay } from '@/lib/rules/calendar';
 
 import { addGeneratedPortfolio } from '../portfolios/generated';
 import { addSamplePortfolio } from '../portfolios/sample';
+import { stretchBooks } from '../portfolios/stretch';
 import { DevButton, DevGroup } from './controls';
 import type { DevMenuProps } from './dev-menu';
 
@@ -20,10 +21,16 @@ export function PortfolioControls({ services, relaunch }: DevMenuProps) {
     relaunch();
   }
 
+  function stretch() {
+    stretchBooks(services.openDatabase());
+    relaunch();
+  }
+
   return (
     <DevGroup title="Add to the books">
       <DevButton label="Load sample portfolio" onPress={loadSample} />
       <DevButton label="Load large portfolio" onPress={loadLarge} />
+      <DevButton label="Stretch names and amounts" onPress={stretch} />
     </DevGroup>
   );
 }

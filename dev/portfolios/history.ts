@@ -15,10 +15,10 @@ export function ensureSettings(db: Database) {
 
 type Habit = (month: Month) => { amount: MinorUnits; dayOfMonth: number }[];
 
-/** Adds a tenant as if they had been in the books since their lease began, paying by `habit`. */
+/** Adds a tenant as if they had been in the books since `enteredOn` or lease start, paying by `habit`. */
 export function addTenantWithHistory(
   db: Database,
-  input: TenantInput,
+  input: TenantInput & { enteredOn?: Day },
   habit: Habit,
   today: Day,
 ): Tenant {
@@ -26,7 +26,7 @@ export function addTenantWithHistory(
     .insert(tenants)
     .values({
       ...input,
-      enteredOn: input.leaseStart,
+      enteredOn: input.enteredOn ?? input.leaseStart,
       nextBillingMonth: shiftMonth(monthOf(today), 1),
     })
     .returning()
@@ -36,7 +36,7 @@ export function addTenantWithHistory(
   const months = db
     .insert(payments)
     .values(
-      monthsOwed(tenant, monthOf(tenant.leaseStart), today).map((periodMonth) => ({
+      monthsOwed(tenant, monthOf(tenant.enteredOn), today).map((periodMonth) => ({
         tenantId,
         propertyId,
         periodMonth,

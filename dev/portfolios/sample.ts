@@ -82,7 +82,7 @@ function addTenants(db: Database, { alder, birch, cedar, dock, elm }: PropertyId
   /** Pays in full on the 1st, but for the months in `paid`. */
   function add(
     firstName: string,
-    lease: Omit<TenantInput, 'fullName'>,
+    lease: Omit<TenantInput, 'fullName'> & { enteredOn?: Day },
     paid: Record<Month, MinorUnits> = {},
   ) {
     const contact = {
@@ -120,7 +120,8 @@ function addTenants(db: Database, { alder, birch, cedar, dock, elm }: PropertyId
       {
         propertyId: cedar,
         status: 'active',
-        leaseStart: month(-13).from,
+        leaseStart: month(-16).from,
+        enteredOn: month(-13).from,
         leaseEnd: month(10).to,
         monthlyRent: 950_00,
       },

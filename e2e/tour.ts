@@ -1,0 +1,127 @@
+// Every screen, as steps from its tab. A step that starts with "@" names the screen now in view.
+// Any other is a button to tap, by its name or a pattern.
+
+export const FULL_TOUR = {
+  Dashboard: [
+    '@dashboard',
+    ...['Add to your books', '@action-sheet', 'Add tenant', '@add-tenant', 'Back'],
+    ...['Renew', '@renew', 'Back', 'Moved out', '@move-out', 'Back'],
+    ...[/^Net cash flow/, '@cash-flow-month', 'Back'],
+    ...[/^Ben Sample/, '@tenant', 'Record payment', '@record-payment', 'Back'],
+    ...[
+      'Edit tenant',
+      '@edit-tenant',
+      'Back',
+      'Add note',
+      '@add-note',
+      'Back',
+      /^Call ·/,
+      '@edit-note',
+      'Back',
+    ],
+    ...[
+      /^February 2027/,
+      '@month',
+      'Rent receipt',
+      '@receipt',
+      'Back',
+      'More actions',
+      'Add late fee',
+      '@late-fee',
+      'Back',
+    ],
+    ...[/^March 2027/, 'More actions', 'Waive month', '@waive', 'Back'],
+    ...['More actions', 'Statement', '@statement', 'Back'],
+  ],
+  Properties: [
+    ...['@properties', 'Add property', '@add-property', 'Back'],
+    ...[/^Birch Street/, '@property', 'Edit property', '@edit-property', 'Back'],
+    ...['More actions', 'Delete property', '@dialog', 'Mark as sold', '@mark-as-sold', 'Back'],
+  ],
+  Expenses: [
+    ...['@expenses', 'Property', '@picker', 'Close', 'Add expense', '@add-expense', 'Back'],
+    ...[/^Repairs/, '@edit-expense', 'Back', 'Repeating expenses', '@repeating-expenses'],
+  ],
+  Reports: ['@reports', 'Preview', '@rent-roll', 'Back'],
+  More: [
+    ...['@more', /^Rent Who/, '@rent', 'Back', /^Cash flow/, 'Previous year', '@cash-flow', 'Back'],
+    ...[/^Performance/, '@performance', 'Back', /^Reminders/, '@reminders', 'Back'],
+    ...[
+      /^Documents/,
+      '@documents',
+      'Add document',
+      '@add-document',
+      'Add file',
+      'Take photo',
+      '@camera',
+      'Close',
+      'Back',
+    ],
+    ...[
+      /^Sample Plumbing/,
+      '@document',
+      'Enlarge photo',
+      '@photo',
+      'Close',
+      'Edit document',
+      '@edit-document',
+      'Back',
+      'Back',
+      'Back',
+    ],
+    ...[/^Inspections/, '@inspections', 'Add inspection', '@add-inspection', 'Back'],
+    ...[/^Move-in/, '@inspection', 'Edit inspection', '@edit-inspection', 'Back', 'Back', 'Back'],
+    ...[/^Maintenance/, '@maintenance', 'Add request', '@add-request', 'Back'],
+    ...[/^No hot water/, '@request', 'Edit request', '@edit-request', 'Back', 'Back', 'Back'],
+    ...[
+      /^Settings/,
+      '@settings',
+      /^Delete all/,
+      '@delete-all',
+      'Cancel',
+      /^About/,
+      '@about',
+      'Back',
+    ],
+    ...['Privacy', '@privacy', 'Back', 'Terms', '@terms', 'Back', 'Back'],
+    ...[
+      /^Tenants/,
+      '@tenants',
+      /^Cleo/,
+      'More actions',
+      'Add earlier months',
+      '@earlier-months',
+      'Back',
+    ],
+    ...['More actions', 'Move out', 'Save', '@settle-up', 'Back'],
+  ],
+};
+
+export const SCREENING_TOUR = {
+  More: [
+    ...[/^Screening/, '@screening', 'Add applicant', '@add-applicant', 'Back'],
+    ...[/^Gus Sample/, '@applicant', 'Edit applicant', '@edit-applicant', 'Back'],
+    ...['Convert to tenant', '@convert', 'Save', 'Prorate first month', '@first-month', 'Back'],
+  ],
+};
+
+export const EMPTY_TOUR = {
+  Dashboard: ['@empty-dashboard'],
+  Properties: ['@empty-properties'],
+  Expenses: ['@empty-expenses'],
+  Reports: ['Preview', '@empty-report', 'Back'],
+  More: [
+    ...['@free-more', /^Rent Who/, '@empty-rent', 'Back', /^Tenants/, '@empty-tenants', 'Back'],
+    ...[/^Documents/, '@paywall', /^Yearly/, '@empty-documents', 'Back'],
+    ...[
+      /^Cash flow/,
+      '@empty-cash-flow',
+      'Back',
+      /^Performance/,
+      '@empty-performance',
+      'Back',
+      /^Reminders/,
+      '@empty-reminders',
+    ],
+  ],
+};
