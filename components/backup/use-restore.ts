@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { askToConfirm } from '@/components/ui/dialog';
 import { withProgress } from '@/components/ui/progress-dialog';
 import { checkBackup, type CheckedBackup, restoreBackup } from '@/lib/backup/restore';
-import { clearPickedFiles } from '@/lib/files/folders';
+import { clearCacheFolders, clearPickedFiles, RESTORE_FOLDER } from '@/lib/files/folders';
+import { useCatchUpNow } from '@/lib/hooks/use-catch-up';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useShowFailure } from '@/lib/hooks/use-show-failure';
 import { useWrite } from '@/lib/hooks/use-write';
@@ -19,12 +20,14 @@ export function useRestore() {
   const { dates } = useFormats();
   const services = useServices();
   const showFailure = useShowFailure();
+  const catchUp = useCatchUpNow();
   const restore = useWrite((db, backup: CheckedBackup) =>
     withProgress(t('backup.restoring'), (pace) => restoreBackup(db, backup, { ...services, pace })),
   );
 
   function finish({ manifest }: CheckedBackup) {
     usePreferences.setState(manifest.preferences);
+    catchUp.mutate();
     noteBackup(manifest.createdOn);
     showToast({ kind: 'success', message: t('backup.restored') });
   }
@@ -42,6 +45,7 @@ export function useRestore() {
         records: describeCounts(backup.counts) || t('backup.noRecords'),
       }),
       destructive: true,
+      onCancel: () => clearCacheFolders(services.files, [RESTORE_FOLDER]),
       confirm: {
         label: t('backup.confirm'),
         onPress: () => restore.run(backup, () => finish(backup)),

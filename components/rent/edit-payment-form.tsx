@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -31,6 +32,7 @@ export function EditPaymentForm({ payment }: PaymentProps) {
     instalments: payment.instalments.map((instalment) => toInstalmentFields(instalment, money)),
   });
   const instalments = useFieldArray({ control: form.control, name: 'instalments', keyName: 'key' });
+  const [removedIds, setRemovedIds] = useState<string[]>([]);
   const month = dates.month(payment.periodMonth);
   const isBilledAgain =
     payment.periodMonth === monthOf(useToday()) && payment.tenantStatus !== 'former';
@@ -40,7 +42,7 @@ export function EditPaymentForm({ payment }: PaymentProps) {
       title={month}
       subtitle={joinFacts(payment.tenantName, payment.propertyName)}
       form={form}
-      save={(changes) => editPayment.runAsync({ ...changes, id: payment.id })}
+      save={(changes) => editPayment.runAsync({ ...changes, id: payment.id, removedIds })}
       actions={
         <MoreButton
           title={month}
@@ -86,7 +88,10 @@ export function EditPaymentForm({ payment }: PaymentProps) {
               label={t('rent.removeInstalment', { number: index + 1 })}
               icon="trash-outline"
               look="quiet"
-              onPress={() => instalments.remove(index)}
+              onPress={() => {
+                setRemovedIds([...removedIds, id]);
+                instalments.remove(index);
+              }}
             />
           }
         >

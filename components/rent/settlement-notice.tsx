@@ -14,7 +14,7 @@ export function SettlementNotice({ payment }: PaymentProps) {
   const { money } = useFormats();
   const owed = amountOwed(payment);
   const fromOtherMonths = payment.amountPaid - sumOf(payment.instalments, ({ amount }) => amount);
-  // Replaced, not pushed: saved afterwards, this form would drop the instalment it never listed.
+  // Replaced, not pushed: coming back, this form would not list the new instalment.
   const recordPayment = () =>
     router.replace({
       pathname: '/payments/new',

@@ -1,24 +1,24 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
-import { dismissOverlay, useOverlay } from '@/lib/stores/overlay';
+import { useOverlay } from '@/lib/stores/overlay';
 
 /**
  * Draws the open sheet or dialog above its children. The app presents no native modal, so nothing
  * can cover a sheet, and a share sheet or picker can open the moment one closes.
  */
 export function OverlayHost({ children }: PropsWithChildren) {
-  const { content, key } = useOverlay();
+  const { content, key, dismiss } = useOverlay();
   const isOpen = content !== null;
 
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismissOverlay();
+      dismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen]);
+  }, [isOpen, dismiss]);
 
   return (
     <>
@@ -26,7 +26,12 @@ export function OverlayHost({ children }: PropsWithChildren) {
         {children}
       </View>
       {isOpen && (
-        <View key={key} onAccessibilityEscape={dismissOverlay} className="absolute inset-0">
+        <View
+          key={key}
+          collapsable={false}
+          onAccessibilityEscape={dismiss}
+          className="absolute inset-0"
+        >
           {content}
         </View>
       )}

@@ -13,7 +13,7 @@ import { Fact } from '@/components/ui/row';
 import type { TenantDetails } from '@/lib/db/tenants';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useRentOfMonth } from '@/lib/hooks/use-payments';
-import { useMoveOut } from '@/lib/hooks/use-tenancy';
+import { useEndingWarnings, useMoveOut } from '@/lib/hooks/use-tenancy';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { type Day, later, monthOf } from '@/lib/rules/calendar';
 import { proratedRent } from '@/lib/rules/proration';
@@ -30,6 +30,7 @@ export function MoveOutForm({ tenant }: TenantProps) {
   const { money, dates } = useFormats();
   const today = useToday();
   const moveOut = useMoveOut();
+  const warnings = useEndingWarnings();
   const form = useZodForm(moveOutSchema(money, tenant.leaseStart), {
     lastDay: lastDay(tenant) ?? later(today, tenant.leaseStart),
     lastMonthDue: money.toField(tenant.monthlyRent),
@@ -42,6 +43,7 @@ export function MoveOutForm({ tenant }: TenantProps) {
       subtitle={tenant.fullName}
       form={form}
       save={(values) => moveOut.runAsync({ ...values, id: tenant.id })}
+      warningOf={(values) => warnings.ofLastDay({ ...values, tenantId: tenant.id })}
       onSaved={goOnToSettle}
     >
       <TitledCard title={t('tenants.lease')} icon="key-outline">

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ChipsField } from '@/components/ui/form/choice-fields';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { useFormats } from '@/lib/hooks/use-formats';
+import { useEndingWarnings } from '@/lib/hooks/use-tenancy';
 import { useEditTenant } from '@/lib/hooks/use-tenants';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
-import { RENT_STARTS } from '@/lib/rules/tenancy';
+import { lastDay, RENT_STARTS } from '@/lib/rules/tenancy';
 import { rent } from '@/lib/validations/fields';
 import { editedTenantSchema, toTenantFields } from '@/lib/validations/tenant';
 
@@ -17,6 +18,7 @@ export function EditTenantForm({ tenant }: TenantProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const editTenant = useEditTenant();
+  const warnings = useEndingWarnings();
   const form = useZodForm(editedTenantSchema(money), {
     ...toTenantFields(tenant, money),
     rentStarts: 'nextMonth',
@@ -27,6 +29,12 @@ export function EditTenantForm({ tenant }: TenantProps) {
       title={t('tenants.edit')}
       subtitle={tenant.propertyName}
       form={form}
+      warningOf={(values) => {
+        const day = lastDay(values);
+        return day === lastDay(tenant)
+          ? null
+          : day && warnings.ofLastDay({ tenantId: tenant.id, lastDay: day });
+      }}
       save={({ propertyId, ...changes }) => editTenant.runAsync({ ...changes, id: tenant.id })}
     >
       <TenantFormFields belowRent={<RentStartField tenant={tenant} />} />

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { openReport } from '@/components/reports/open-report';
-import { askToDelete } from '@/components/ui/dialog';
+import { askToConfirm, askToDelete } from '@/components/ui/dialog';
 import { RecordActions } from '@/components/ui/record-actions';
 import type { TenantDetails } from '@/lib/db/tenants';
-import { useMissingMonths } from '@/lib/hooks/use-tenancy';
+import { useMissingMonths, useUndoDepositSettlement } from '@/lib/hooks/use-tenancy';
 import { useRemoveTenant } from '@/lib/hooks/use-tenants';
 import { earlier, monthOf, monthRange } from '@/lib/rules/calendar';
 import { useToday } from '@/lib/stores/today';
@@ -20,6 +20,7 @@ export function TenantActions({
   const { t } = useTranslation();
   const today = useToday();
   const missing = useMissingMonths(tenant);
+  const undoDeposit = useUndoDepositSettlement();
   const removeTenant = useRemoveTenant();
 
   const openStatement = () =>
@@ -28,6 +29,13 @@ export function TenantActions({
       tenantId: tenant.id,
       from: monthRange(monthOf(earlier(tenant.leaseStart, today))).from,
       to: monthRange(monthOf(today)).to,
+    });
+
+  const confirmUndoDeposit = () =>
+    askToConfirm({
+      title: t('tenancy.undoDepositTitle'),
+      message: t('tenancy.undoDepositMessage'),
+      confirm: { label: t('common.undo'), onPress: () => undoDeposit.run(tenant.id) },
     });
 
   const confirmDelete = () =>
@@ -53,6 +61,11 @@ export function TenantActions({
             icon: 'refresh-outline',
             onPress: () => router.push(`/tenants/${tenant.id}/renew`),
           },
+        tenant.depositSettledOn !== null && {
+          label: t('tenancy.undoDeposit'),
+          icon: 'arrow-undo-outline',
+          onPress: confirmUndoDeposit,
+        },
         missing.months.length > 0 && {
           label: t('tenancy.addEarlierMonths'),
           icon: 'time-outline',

@@ -50,10 +50,16 @@ type Confirmation = {
   /** A second way forward, offered above the others. */
   alternative?: Action;
   cancelLabel?: string;
+  onCancel?: () => void;
 };
 
-export const askToConfirm = (confirmation: Confirmation) =>
-  openOverlay(<Question {...confirmation} />);
+export function askToConfirm(confirmation: Confirmation) {
+  function cancel() {
+    closeOverlay();
+    confirmation.onCancel?.();
+  }
+  openOverlay(<Question {...confirmation} onCancel={cancel} />, cancel);
+}
 
 type Deletion = Pick<Confirmation, 'title' | 'message' | 'alternative'> & { onDelete: () => void };
 
@@ -71,7 +77,8 @@ function Question({
   destructive,
   alternative,
   cancelLabel,
-}: Confirmation) {
+  onCancel,
+}: Confirmation & { onCancel: () => void }) {
   const haptic = useHaptic();
   const warn = useEffectEvent(() => haptic('warning'));
   useEffect(() => {
@@ -97,7 +104,7 @@ function Question({
         <Button
           label={cancelLabel ?? t('common.cancel')}
           look="outline"
-          onPress={closeOverlay}
+          onPress={onCancel}
           className="min-w-[45%] grow"
         />
         <Button

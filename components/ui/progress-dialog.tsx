@@ -7,6 +7,8 @@ import { closeOverlay, openOverlay, useOverlay } from '@/lib/stores/overlay';
 import { Dialog } from './dialog';
 import { ProgressBar } from './progress-bar';
 
+const stayOpen = () => undefined;
+
 /** Runs long work behind a dialog that shows how far it has got and cannot be dismissed. */
 export async function withProgress<Result>(title: string, work: (pace: Pace) => Promise<Result>) {
   const dialog = (done: number) => (
@@ -24,7 +26,7 @@ export async function withProgress<Result>(title: string, work: (pace: Pace) => 
     </Dialog>
   );
 
-  openOverlay(dialog(0), { isDismissible: false });
+  openOverlay(dialog(0), stayOpen);
   try {
     return await work(createPace((done) => useOverlay.setState({ content: dialog(done) })));
   } finally {

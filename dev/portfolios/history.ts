@@ -41,6 +41,7 @@ export function addTenantWithHistory(
         propertyId,
         periodMonth,
         amountDue,
+        monthlyRent: amountDue,
       })),
     )
     .returning()

@@ -19,10 +19,11 @@ import { deleteAllRecords } from './erase';
 import { deleteExpense } from './expense-writes';
 import { recordMaintenanceCost } from './maintenance';
 import { markPaid, undoMarkPaid } from './mark-paid';
-import { moveOut, settleUp } from './moving-out';
+import { moveOut } from './moving-out';
 import { deletePayment, updatePayment } from './payment-writes';
 import { deleteProperty } from './properties';
 import { markAsSold } from './sale';
+import { settleUp } from './settling-up';
 import { deleteTenant, updateTenant } from './tenant-writes';
 
 let phone, db, propertyId, id, instalmentId, expenseId, requestId, applicantId;
@@ -59,7 +60,13 @@ test.each([
   [
     'editing a month',
     SETTLEMENT,
-    () => updatePayment(db, { ...thisMonth(), amountDue: 5, instalments: [] }),
+    () =>
+      updatePayment(db, {
+        ...thisMonth(),
+        amountDue: 5,
+        instalments: [],
+        removedIds: [instalmentId],
+      }),
   ],
   ['deleting a month', 'insert on payments', () => deletePayment(db, thisMonth().id, TODAY)],
   ['catching up', 'insert on expenses', () => catchUp(db, '2027-06-01')],

@@ -1,6 +1,7 @@
 import { createBooks } from '@/test/support/books';
 
 import { catchUp } from './catch-up';
+import { stopRepeat } from './expense-repeats';
 import { deleteExpense, saveExpense } from './expense-writes';
 import { listExpenses } from './expenses';
 
@@ -44,4 +45,14 @@ test('editing or deleting one occurrence leaves the others alone', () => {
     ['2027-03-05', 50_00],
     ['2027-04-05', 50_00],
   ]);
+});
+
+test('restarting a repeat from an old occurrence enters no month twice', () => {
+  start('2027-01-05', 'monthly', '2027-03-10');
+  stopRepeat(db, occurrences()[0].repeatId);
+
+  saveExpense(db, { ...occurrences()[0], repeats: 'monthly' }, '2027-03-10');
+  catchUp(db, '2027-04-05');
+
+  expect(dates()).toEqual(['2027-01-05', '2027-02-05', '2027-03-05', '2027-04-05']);
 });

@@ -24,13 +24,17 @@ export function startRepeat(
   tx: Database,
   first: Occurrence,
   frequency: ExpenseRepeat['frequency'],
+  today: Day,
 ) {
   if (first.propertyId) refuseIfSold(tx, first.propertyId);
   const schedule = { frequency, firstOn: first.date };
+  let nextOn = occurrenceAfter(first.date, schedule);
+  // An old expense may have repeated before, so catching up from it could enter months twice.
+  while (first.id && nextOn <= today) nextOn = occurrenceAfter(nextOn, schedule);
   return saveRow(tx, expenseRepeats, {
     ...whatRepeats(first),
     ...schedule,
-    nextOn: occurrenceAfter(first.date, schedule),
+    nextOn,
   });
 }
 

@@ -20,7 +20,7 @@ export function saveExpense(
 ) {
   return db.transaction((tx) => {
     const documentId = saveReceipt(tx, { ...expense, receipt });
-    const repeatId = repeats && startRepeat(tx, expense, repeats);
+    const repeatId = repeats && startRepeat(tx, expense, repeats, today);
     const id = saveRow(tx, expenses, { ...expense, documentId, repeatId });
     if (repeats) catchUpRepeats(tx, today);
     return id;

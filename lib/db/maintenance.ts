@@ -1,8 +1,11 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 
 import { type Day, later } from '@/lib/rules/calendar';
+import { Refusal } from '@/lib/rules/refusal';
 
 import { countRows, type Database, eqIfSet, mustExist, type PageFilter, saveRow } from './database';
+import { saveExpense } from './expense-writes';
+import { getExpense } from './expenses';
 import {
   expenses,
   type MaintenanceRequest,
@@ -46,23 +49,32 @@ export const getMaintenance = (db: Database, id: string) =>
 
 export type MaintenanceSummary = NonNullable<ReturnType<typeof getMaintenance>>;
 
-/** Only a finished job has a closed date. Its expense, if it has one, follows a change of cost. */
+/** Only a finished job has a closed date. */
 export function saveMaintenance(db: Database, input: typeof requests.$inferInsert, today: Day) {
   return db.transaction((tx) => {
     const before = input.id ? getMaintenance(tx, input.id) : null;
     const closedOn =
       input.status === 'done' ? (input.closedOn ?? later(input.openedOn, today)) : null;
     const after = mustExist(getMaintenance(tx, saveRow(tx, requests, { ...input, closedOn })));
-
-    if (before?.expenseId) {
-      const linked = eq(expenses.id, before.expenseId);
-      const { cost: amount, propertyId } = after;
-      if (amount && amount !== before.cost) tx.update(expenses).set({ amount }).where(linked).run();
-      if (propertyId !== before.propertyId)
-        tx.update(expenses).set({ propertyId }).where(linked).run();
-    }
+    if (before?.expenseId) updateLinkedExpense(tx, before.expenseId, { before, after }, today);
     return after;
   });
+}
+
+/** Passes on only what changed, so that an edit made to the expense itself stands. */
+function updateLinkedExpense(
+  tx: Database,
+  id: string,
+  { before, after }: Record<'before' | 'after', MaintenanceRequest>,
+  today: Day,
+) {
+  if (!after.cost) throw new Refusal('maintenance.costIsRecorded');
+  const { receipt, ...expense } = mustExist(getExpense(tx, id));
+  if (after.cost !== before.cost) expense.amount = after.cost;
+  if (after.propertyId !== before.propertyId) expense.propertyId = after.propertyId;
+  if (before.closedOn && after.closedOn && after.closedOn !== before.closedOn)
+    expense.date = after.closedOn;
+  saveExpense(tx, { ...expense, receipt: receipt ?? undefined }, today);
 }
 
 export function setMaintenanceStatus(

@@ -1,26 +1,11 @@
-import {
-  and,
-  eq,
-  exists,
-  getTableColumns,
-  gt,
-  gte,
-  inArray,
-  isNull,
-  lte,
-  not,
-  notExists,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, isNull, lte, not, or, sql } from 'drizzle-orm';
 
 import { type Day, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
-import { finalMonth, monthsChanged, monthsOwed } from '@/lib/rules/tenancy';
+import { monthsOwed } from '@/lib/rules/tenancy';
 
 import { type Database, eqIfSet } from './database';
 import { isUnbalanced, isUnpaid } from './payments';
-import { instalments, payments, type Tenant, tenants } from './schema';
+import { payments, type Tenant, tenants } from './schema';
 import { settleTenant } from './settlement';
 
 /** Gives every month owed since the last visit its row, for one tenant or for all. */
@@ -50,37 +35,11 @@ export function catchUpRent(tx: Database, today: Day, tenantId?: string) {
     ),
   );
   tx.update(tenants)
-    .set({ nextBillingMonth: monthAfter(today) })
+    .set({ nextBillingMonth: shiftMonth(monthOf(today), 1) })
     .where(isBehind)
     .run();
   // Without credit there is no money for a new month to take.
   for (const { id } of behind.filter(({ hasCredit }) => hasCredit)) settleTenant(tx, id);
-}
-
-/** Makes a caught-up tenant's months follow a change of lease dates or status. */
-export function rebillTenant(tx: Database, before: Tenant, after: Tenant, today: Day) {
-  const { added, dropped } = monthsChanged(before, after, after.enteredOn, today);
-  if (dropped.length > 0) cancelMonths(tx, after, inArray(payments.periodMonth, dropped));
-
-  const lastMonth = finalMonth(after);
-  if (lastMonth && lastMonth !== finalMonth(before)) {
-    cancelMonths(tx, after, gt(payments.periodMonth, lastMonth));
-  }
-
-  billMonths(
-    tx,
-    added.map((month) => ({ tenant: after, month })),
-  );
-  markCaughtUp(tx, after, today);
-  settleTenant(tx, after.id);
-}
-
-/** For a tenancy that ended before it began: nothing is due, now or when its start arrives. */
-export function cancelAllMonths(tx: Database, tenant: Tenant) {
-  const firstMonth = monthOf(tenant.leaseStart);
-  cancelMonths(tx, tenant, gte(payments.periodMonth, firstMonth));
-  markCaughtUp(tx, tenant, tenant.leaseStart);
-  settleTenant(tx, tenant.id);
 }
 
 /** A month that already has its row keeps its amount due, or gets back the one it had. */
@@ -91,6 +50,7 @@ export function billMonths(tx: Database, bills: { tenant: Tenant; month: Month }
       tenantId: sql.placeholder('id'),
       propertyId: sql.placeholder('propertyId'),
       periodMonth: sql.placeholder('month'),
+      monthlyRent: sql.placeholder('monthlyRent'),
       amountDue: sql.placeholder('monthlyRent'),
     })
     .onConflictDoUpdate({
@@ -101,24 +61,4 @@ export function billMonths(tx: Database, bills: { tenant: Tenant; month: Month }
   for (const { tenant, month } of bills) insert.run({ ...tenant, month });
 }
 
-const uncancelledDue = sql`coalesce(${payments.cancelledDue}, ${payments.amountDue})`;
-
-/** Months that hold money stay, with nothing due, so that the money becomes credit. */
-function cancelMonths(tx: Database, tenant: Tenant, months: SQL) {
-  const cancelled = and(eq(payments.tenantId, tenant.id), months);
-  const money = tx.select().from(instalments).where(eq(instalments.paymentId, payments.id));
-  tx.delete(payments)
-    .where(and(cancelled, notExists(money)))
-    .run();
-  tx.update(payments).set({ cancelledDue: uncancelledDue, amountDue: 0 }).where(cancelled).run();
-}
-
-function markCaughtUp(tx: Database, tenant: Tenant, today: Day) {
-  const hasBegun = tenant.leaseStart <= today;
-  tx.update(tenants)
-    .set({ nextBillingMonth: hasBegun ? monthAfter(today) : monthOf(today) })
-    .where(eq(tenants.id, tenant.id))
-    .run();
-}
-
-const monthAfter = (day: Day) => shiftMonth(monthOf(day), 1);
+export const uncancelledDue = sql`coalesce(${payments.cancelledDue}, ${payments.amountDue})`;

@@ -1,4 +1,4 @@
-import { and, eq, notInArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import { type Day, monthOf } from '@/lib/rules/calendar';
 import { monthsOwed } from '@/lib/rules/tenancy';
@@ -19,6 +19,7 @@ type MonthInput = Pick<Payment, 'tenantId' | 'periodMonth' | 'amountDue'> & {
 
 export type PaymentChanges = Pick<Payment, 'id' | 'amountDue' | 'note'> & {
   instalments: (InstalmentInput & { id: string })[];
+  removedIds: string[];
 };
 
 /** An amount that the landlord sets outranks one remembered from before a move-out. */
@@ -29,13 +30,14 @@ const dueByHand = (amountDue: number) => ({
 
 /** Enters the month if it has no row yet. A note is added to any that it has. */
 function saveMonth(tx: Database, { tenantId, periodMonth, amountDue, note }: MonthInput) {
-  const { propertyId } = requireTenant(tx, tenantId);
+  const { propertyId, monthlyRent } = requireTenant(tx, tenantId);
   const before = findMonth(tx, { tenantId, periodMonth });
   const id = saveRow(tx, payments, {
     id: before?.id,
     tenantId,
     propertyId,
     periodMonth,
+    monthlyRent: before?.monthlyRent ?? monthlyRent,
     ...dueByHand(amountDue),
     note: joinFacts(before?.note, note) || null,
   });
@@ -66,10 +68,9 @@ export function recordPayment(
   });
 }
 
-/** Edits a month and its instalments. Those left out of the list are deleted. */
 export function updatePayment(
   db: Database,
-  { id, amountDue, note, instalments: kept }: PaymentChanges,
+  { id, amountDue, note, instalments: kept, removedIds }: PaymentChanges,
 ) {
   db.transaction((tx) => {
     const { tenantId } = mustExist(
@@ -80,10 +81,7 @@ export function updatePayment(
         .returning()
         .get(),
     );
-    const keptIds = kept.map((instalment) => instalment.id);
-    tx.delete(instalments)
-      .where(and(eq(instalments.paymentId, id), notInArray(instalments.id, keptIds)))
-      .run();
+    tx.delete(instalments).where(inArray(instalments.id, removedIds)).run();
     for (const { id: instalmentId, ...changes } of kept) {
       tx.update(instalments).set(changes).where(eq(instalments.id, instalmentId)).run();
     }
@@ -95,13 +93,11 @@ export function updatePayment(
 export function deletePayment(db: Database, id: string, today: Day) {
   db.transaction((tx) => {
     const deleted = mustExist(tx.delete(payments).where(eq(payments.id, id)).returning().get());
-    const tenant = requireTenant(tx, deleted.tenantId);
-    if (tenant.status !== 'former') {
-      billMonths(
-        tx,
-        monthsOwed(tenant, monthOf(today), today).map((month) => ({ tenant, month })),
-      );
-    }
+    const tenant = { ...requireTenant(tx, deleted.tenantId), monthlyRent: deleted.monthlyRent };
+    const month = deleted.periodMonth;
+    const isStillOwed =
+      tenant.status !== 'former' && monthsOwed(tenant, monthOf(today), today).includes(month);
+    if (isStillOwed) billMonths(tx, [{ tenant, month }]);
     settleTenant(tx, tenant.id);
     forgetDeletedTenant(tx, tenant.id);
   });

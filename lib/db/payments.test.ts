@@ -79,7 +79,7 @@ test('an instalment cannot be deleted from under its refund', () => {
   const payment = getPayment(db, monthsOf(db, id)[0].id, TODAY);
 
   expect(() =>
-    updatePayment(db, { ...payment, instalments: payment.instalments.slice(1) }),
+    updatePayment(db, { ...payment, instalments: [], removedIds: [payment.instalments[0].id] }),
   ).toThrow('rent.refundTooLarge');
   expect(getPayment(db, payment.id, TODAY)).toEqual(payment);
 });
@@ -113,4 +113,14 @@ test('a tenant who is paid up is suggested next month', () => {
     periodMonth: '2027-04',
     amount: 1000_00,
   });
+});
+
+test('saving a month keeps an instalment that was recorded after its form opened', () => {
+  const id = givenTenant(db);
+  const opened = getPayment(db, monthsOf(db, id)[0].id, TODAY);
+  givenInstalment(db, id, { amount: 400_00 });
+
+  updatePayment(db, { ...opened, removedIds: [] });
+
+  expect(incomeIn('2027-03')).toEqual([400_00]);
 });

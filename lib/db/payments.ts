@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { type Day, type Month } from '@/lib/rules/calendar';
 import { dueDate, rentStatus, worstFirst } from '@/lib/rules/rent-status';
@@ -10,6 +10,12 @@ export const isUnpaid = lt(payments.amountPaid, payments.amountDue);
 
 /** Months that are exactly paid add nothing to a balance, and an index leaves them out. */
 export const isUnbalanced = ne(payments.amountPaid, payments.amountDue);
+
+/** A cancelled month with no money in it is kept only in case the lease covers it again. */
+export const isListed = or(
+  isNull(payments.cancelledDue),
+  sql`exists (select 1 from ${instalments} where ${eq(instalments.paymentId, payments.id)})`,
+);
 
 /** The one way to read payments: each with its names, due date and today's status. */
 export function selectPayments(
@@ -35,7 +41,7 @@ export function selectPayments(
     .from(payments)
     .innerJoin(tenants, eq(tenants.id, payments.tenantId))
     .innerJoin(properties, eq(properties.id, payments.propertyId))
-    .where(where)
+    .where(and(where, isListed))
     .orderBy(...orderBy)
     .limit(limit)
     .all()
@@ -72,7 +78,7 @@ export function getPaymentHistory(
 ) {
   const where = and(eqIfSet(payments.tenantId, tenantId), eqIfSet(payments.propertyId, propertyId));
   return {
-    count: countRows(db, payments, where),
+    count: countRows(db, payments, and(where, isListed)),
     rows: selectPayments(db, where, today, {
       orderBy: [desc(isUnpaid), desc(payments.periodMonth)],
       limit,

@@ -2,27 +2,31 @@ import { and, eq, gt, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Day } from '@/lib/rules/calendar';
 
-import type { Database } from './database';
+import { countRows, type Database } from './database';
 import { expenseRepeats, expenses, properties, tenants } from './schema';
 import { endTenancy } from './tenant-writes';
 
+export type Sale = { id: string; soldOn: Day };
+
+/** A sale entered late has had repeats entered since. One with a receipt really was paid. */
+const repeatedAfter = ({ id, soldOn }: Sale) =>
+  and(
+    eq(expenses.propertyId, id),
+    gt(expenses.date, soldOn),
+    isNotNull(expenses.repeatId),
+    isNull(expenses.documentId),
+  );
+
+export const countRepeatsAfter = (db: Database, sale: Sale) =>
+  countRows(db, expenses, repeatedAfter(sale));
+
 /** Ends the property's tenancies and repeats. Its history stays, for tax. */
-export function markAsSold(db: Database, { id, soldOn }: { id: string; soldOn: Day }, today: Day) {
+export function markAsSold(db: Database, { id, soldOn }: Sale, today: Day) {
   db.transaction((tx) => {
     for (const tenant of tx.select().from(tenants).where(eq(tenants.propertyId, id)).all()) {
       endTenancy(tx, tenant, soldOn, today);
     }
-    // A sale entered late has had repeats entered since. One with a receipt really was paid.
-    tx.delete(expenses)
-      .where(
-        and(
-          eq(expenses.propertyId, id),
-          gt(expenses.date, soldOn),
-          isNotNull(expenses.repeatId),
-          isNull(expenses.documentId),
-        ),
-      )
-      .run();
+    tx.delete(expenses).where(repeatedAfter({ id, soldOn })).run();
     tx.delete(expenseRepeats).where(eq(expenseRepeats.propertyId, id)).run();
     tx.update(properties).set({ soldOn }).where(eq(properties.id, id)).run();
   });

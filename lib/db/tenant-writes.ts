@@ -1,18 +1,29 @@
-import { and, eq, gte, isNotNull, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, notExists } from 'drizzle-orm';
 
-import { type Day, earlier, later, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
-import { lastDay, type RentStart } from '@/lib/rules/tenancy';
+import { type Day, earlier, later, monthOf, shiftMonth } from '@/lib/rules/calendar';
+import { Refusal } from '@/lib/rules/refusal';
+import { finalMonth, isMovingBackIn, lastDay, type RentStart } from '@/lib/rules/tenancy';
 
 import { type Database, mustExist } from './database';
-import { cancelAllMonths, catchUpRent, rebillTenant } from './monthly-rent';
+import { cancelAllMonths, rebillTenant, repriceMonths } from './lease-changes';
+import { catchUpRent } from './monthly-rent';
+import { isListed } from './payments';
 import { refuseIfSold } from './properties';
 import { applicants, communicationNotes, payments, type Tenant, tenants } from './schema';
+import { settleTenant } from './settlement';
 
 export type TenantInput = Omit<typeof tenants.$inferInsert, 'enteredOn' | 'nextBillingMonth'>;
 
 export type TenantChanges = { id: string; rentStarts?: RentStart } & Partial<
   Omit<TenantInput, 'propertyId'>
 >;
+
+export const UNSETTLED_DEPOSIT = {
+  depositSettledOn: null,
+  depositRefunded: null,
+  depositDamage: null,
+  depositInstalmentId: null,
+};
 
 export const requireTenant = (tx: Database, id: string): Tenant =>
   mustExist(tx.select().from(tenants).where(eq(tenants.id, id)).get());
@@ -39,37 +50,30 @@ export function updateTenant(
     // Months still unbilled were owed under the old terms.
     catchUpRent(tx, today, id);
     const before = requireTenant(tx, id);
-    const isMovingBackIn = before.status === 'former' && (changes.status ?? 'former') !== 'former';
-    const freshDeposit = isMovingBackIn ? { depositSettledOn: null, depositRefunded: null } : {};
+    const after = tx.update(tenants).set(changes).where(eq(tenants.id, id)).returning().get();
 
-    const after = tx
-      .update(tenants)
-      .set({ ...changes, ...freshDeposit })
-      .where(eq(tenants.id, id))
-      .returning()
-      .get();
-    if (isMovingBackIn) refuseIfSold(tx, after.propertyId);
-    repriceMonths(
-      tx,
-      before,
-      after,
-      shiftMonth(monthOf(today), rentStarts === 'thisMonth' ? 0 : 1),
-    );
+    if (isMovingBackIn(before, after)) {
+      refuseIfSold(tx, after.propertyId);
+      if (before.depositSettledOn) startNewDeposit(tx, before, after);
+    } else if (before.depositDamage && finalMonth(before) !== finalMonth(after)) {
+      // The damage is part of the last month's amount due, and would be cancelled with it.
+      throw new Refusal('tenancy.undoDepositFirst');
+    }
+
+    if (after.monthlyRent !== before.monthlyRent) {
+      repriceMonths(tx, after, shiftMonth(monthOf(today), rentStarts === 'thisMonth' ? 0 : 1));
+    }
     rebillTenant(tx, before, after, today);
+    settleTenant(tx, id);
   });
 }
 
-/** A late fee stays on top of the new rent. A waived or prorated month keeps its own amount. */
-function repriceMonths(tx: Database, before: Tenant, after: Tenant, from: Month) {
-  tx.update(payments)
-    .set({ amountDue: sql`${payments.amountDue} + ${after.monthlyRent - before.monthlyRent}` })
-    .where(
-      and(
-        eq(payments.tenantId, after.id),
-        gte(payments.periodMonth, from),
-        gte(payments.amountDue, before.monthlyRent),
-      ),
-    )
+/** The old deposit has been kept or refunded, so only a newly entered amount is held. */
+function startNewDeposit(tx: Database, before: Tenant, after: Tenant) {
+  const deposit = after.deposit === before.deposit ? null : after.deposit;
+  tx.update(tenants)
+    .set({ ...UNSETTLED_DEPOSIT, deposit })
+    .where(eq(tenants.id, after.id))
     .run();
 }
 
@@ -78,7 +82,10 @@ export function endTenancy(tx: Database, tenant: Tenant, day: Day, today: Day) {
   const leaseEnd = later(tenant.leaseStart, earlier(lastDay(tenant) ?? day, day));
   updateTenant(tx, { id: tenant.id, status: 'former', leaseEnd }, today);
   const neverBegan = day < tenant.leaseStart;
-  if (neverBegan) cancelAllMonths(tx, tenant);
+  if (neverBegan) {
+    cancelAllMonths(tx, tenant);
+    settleTenant(tx, tenant.id);
+  }
 }
 
 /** Stops billing and erases what is personal. The name stays on the payments. */
@@ -97,7 +104,10 @@ export function deleteTenant(db: Database, id: string, today: Day) {
 
 /** Removes a deleted tenant's name once no payment needs it. */
 export function forgetDeletedTenant(tx: Database, id: string) {
-  const theirPayments = tx.select().from(payments).where(eq(payments.tenantId, id));
+  const theirPayments = tx
+    .select()
+    .from(payments)
+    .where(and(eq(payments.tenantId, id), isListed));
   tx.delete(tenants)
     .where(and(eq(tenants.id, id), isNotNull(tenants.deletedOn), notExists(theirPayments)))
     .run();

@@ -12,16 +12,21 @@ import { reportFailedWrite } from './use-write';
 /** A timer can fire a little early, which would still be yesterday. */
 const PAST_MIDNIGHT_MS = 1000;
 
-/** Catches up at launch, on return to the foreground and at midnight. False until it first has. */
-export function useCatchUp() {
+/** Not a write of the landlord's, so it gives no haptic and asks for no backup. */
+export function useCatchUpNow(onSettled?: () => void) {
   const db = useDatabase();
-  const today = useToday();
-  const [hasRun, setHasRun] = useState(false);
-  const { mutate } = useMutation({
+  return useMutation({
     mutationFn: async () => catchUp(db, refreshToday()),
     onError: reportFailedWrite,
-    onSettled: () => setHasRun(true),
+    onSettled,
   });
+}
+
+/** Catches up at launch, on return to the foreground and at midnight. False until it first has. */
+export function useCatchUp() {
+  const today = useToday();
+  const [hasRun, setHasRun] = useState(false);
+  const { mutate } = useCatchUpNow(() => setHasRun(true));
 
   useOnForeground(mutate);
 

@@ -38,12 +38,16 @@ export function monthsOwed(tenancy: Tenancy, since: Month, today: Day): Month[] 
   );
 }
 
+export const isMovingBackIn = (before: Tenancy, after: Tenancy) =>
+  before.status === 'former' && after.status !== 'former';
+
 /** The months that an edit of the lease dates or status starts and stops billing. */
 export function monthsChanged(before: Tenancy, after: Tenancy, enteredOn: Day, today: Day) {
   const owedBefore = monthsOwed(before, monthOf(enteredOn), today);
   const owedAfter = monthsOwed(after, monthOf(enteredOn), today);
-  const isMovingBackIn = before.status === 'former' && after.status !== 'former';
-  const billable = isMovingBackIn ? monthsOwed(after, monthOf(today), today) : owedAfter;
+  const billable = isMovingBackIn(before, after)
+    ? monthsOwed(after, monthOf(today), today)
+    : owedAfter;
   return {
     added: billable.filter((month) => !owedBefore.includes(month)),
     dropped: owedBefore.filter((month) => !owedAfter.includes(month)),

@@ -6,20 +6,18 @@ type Overlay = {
   content: ReactElement | null;
   /** Tells one opening from the next. */
   key: number;
-  isDismissible: boolean;
+  /** What the system's back button and escape gesture do. */
+  dismiss: () => void;
 };
 
 /** The one sheet or dialog above the app. */
-export const useOverlay = create<Overlay>(() => ({ content: null, key: 0, isDismissible: true }));
+export const useOverlay = create<Overlay>(() => ({ content: null, key: 0, dismiss: closeOverlay }));
 
-export function openOverlay(content: ReactElement, { isDismissible = true } = {}) {
+export function openOverlay(content: ReactElement, dismiss = closeOverlay) {
   Keyboard.dismiss();
-  useOverlay.setState(({ key }) => ({ content, key: key + 1, isDismissible }));
+  useOverlay.setState(({ key }) => ({ content, key: key + 1, dismiss }));
 }
 
-export const closeOverlay = () => useOverlay.setState({ content: null });
-
-/** What the system's back button and escape gesture do. */
-export function dismissOverlay() {
-  if (useOverlay.getState().isDismissible) closeOverlay();
+export function closeOverlay() {
+  useOverlay.setState({ content: null });
 }

@@ -63,6 +63,23 @@ test('a restore brings back the settings and schedules the reminders', async () 
   expect(app.notifications.phone.scheduled[0].at).toEqual(new Date('2027-04-05T09:00'));
 });
 
+test('an old backup is caught up as it is restored', async () => {
+  const app = await launch({ url, today: '2027-06-15' });
+  await pickBackup(app, await backUp(phone));
+  await tap('Restore');
+
+  await openTab('Dashboard');
+
+  expect(screen.getByRole('button', { name: 'Ava Sample' })).toHaveTextContent(/\$4,000\.00/);
+});
+
+test('a cancelled restore leaves none of the backup behind', async () => {
+  const app = await launch({ url });
+  await pickBackup(app, await backUp(phone));
+  await tap('Cancel');
+  expect(app.files.contents.size).toBe(0);
+});
+
 test('a backup made on Pro holds nothing of the entitlement', async () => {
   const app = await launchPro({ ...phone, url });
   await tap('Back up now');

@@ -4,7 +4,7 @@ import { listExpenses } from '@/lib/db/expenses';
 import { getMaintenance, listMaintenance } from '@/lib/db/maintenance';
 import { calendarYear } from '@/lib/rules/periods';
 import { createBooks, givenProperty } from '@/test/support/books';
-import { choose, fill, tap } from '@/test/support/landlord';
+import { choose, fill, pickDate, tap } from '@/test/support/landlord';
 import { settle } from '@/test/support/launch';
 import { launchLapsed, launchPro } from '@/test/support/plans';
 import { givenRequest } from '@/test/support/records';
@@ -109,6 +109,23 @@ describe("a finished job's cost", () => {
     await tap('Leaking tap');
     await tap('Record expense');
     expect(expenses()).toHaveLength(1);
+  });
+
+  test('moves to the right tax year when the closed date is corrected', async () => {
+    for (const step of ['Record expense', 'Leaking tap', 'Edit request']) await tap(step);
+    await pickDate('Opened', '2026-12-01');
+    await pickDate('Closed', '2026-12-20');
+    await tap('Save');
+
+    expect(listExpenses(db, calendarYear(2026))).toMatchObject([{ date: '2026-12-20' }]);
+  });
+
+  test('cannot be cleared while its expense stands', async () => {
+    for (const step of ['Record expense', 'Leaking tap', 'Edit request']) await tap(step);
+    await fill({ Cost: '' });
+    await tap('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Delete that expense/);
   });
 
   test('changes its expense when it is corrected', async () => {

@@ -114,3 +114,13 @@ describe('a deposit of 1,500.00 with 400.00 of arrears', () => {
     expect(screen.getByLabelText('Deposit refunded: $1,100.00')).toBeOnTheScreen();
   });
 });
+
+test('a last day that would cancel past months asks first', async () => {
+  const id = givenTenant(db, { enteredOn: '2026-12-01' });
+  await startMoveOut(id, { lastDay: '2026-12-31' });
+
+  await tap('Save');
+
+  expect(screen.getByText(/\$2,000\.00 of rent for 2 past months/)).toBeOnTheScreen();
+  expect(dues(id)).toHaveLength(4);
+});

@@ -27,6 +27,7 @@ beforeEach(async () => {
   for (const step of ['More actions', 'Delete property', 'Mark as sold']) await tap(step);
   await pickDate('Date sold', '2027-02-28');
   await tap('Save');
+  await tap('Yes, save');
   await returnToForeground({ today: '2027-06-01' });
 });
 

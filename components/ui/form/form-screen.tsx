@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button, IconButton } from '../button';
-import { askToDelete } from '../dialog';
+import { askToConfirm, askToDelete } from '../dialog';
 import { goBack } from '../navigation';
 import { ScreenHeader } from '../screen-header';
 import { DiscardGuard } from './discard-guard';
@@ -18,6 +18,8 @@ type Props<Fields extends FieldValues, Saved, Result> = PropsWithChildren<{
   save: (values: Saved) => Promise<Result>;
   /** Icon buttons for the header, beside the delete button. */
   actions?: ReactNode;
+  /** What the landlord must agree to before these values are saved, if anything. */
+  warningOf?: (values: Saved) => string | null;
   /** Leaves the form. By default it goes back. */
   onSaved?: (result: Result, values: Saved) => void;
   deletion?: { label: string; title: string; message: string; run: () => Promise<unknown> };
@@ -27,6 +29,7 @@ export function FormScreen<Fields extends FieldValues, Saved, Result>({
   form,
   save,
   actions,
+  warningOf,
   onSaved = goBack,
   deletion,
   children,
@@ -45,13 +48,22 @@ export function FormScreen<Fields extends FieldValues, Saved, Result>({
     });
   }
 
-  const submit = () =>
-    void form.handleSubmit((values) =>
+  function saveIfAgreed(values: Saved) {
+    const saveNow = () =>
       writeOnce(
         () => save(values),
         (result) => onSaved(result, values),
-      ),
-    )();
+      );
+    const message = warningOf?.(values);
+    if (!message) return saveNow();
+    askToConfirm({
+      title: t('common.warningTitle'),
+      message,
+      confirm: { label: t('common.saveAnyway'), onPress: () => void saveNow() },
+    });
+  }
+
+  const submit = () => void form.handleSubmit(saveIfAgreed)();
 
   const deleteButton = deletion && (
     <IconButton

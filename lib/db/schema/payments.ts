@@ -15,11 +15,15 @@ export const payments = sqliteTable(
     tenantId: tenantId('cascade').notNull(),
     propertyId: propertyId().notNull(),
     periodMonth: text('period_month').notNull(),
+    /** The rent in force for this month, before any fee, waiver or proration. */
+    monthlyRent: integer('monthly_rent').notNull(),
     amountDue: integer('amount_due').notNull(),
     /** Written by settlement alone. */
     amountPaid: integer('amount_paid').notNull().default(0),
     /** What was due before the lease stopped covering this month, in case it does again. */
     cancelledDue: integer('cancelled_due'),
+    /** What was due before this became the last month, in case it stops being that. */
+    dueBeforeMoveOut: integer('due_before_move_out'),
     note: text('note'),
   },
   (table) => [
@@ -33,9 +37,11 @@ export const payments = sqliteTable(
       .on(table.tenantId, table.periodMonth)
       .where(sql`${table.amountPaid} <> ${table.amountDue}`),
     checkMonth(table.periodMonth),
+    checkAmount(table.monthlyRent, '> 0'),
     checkAmount(table.amountDue, '>= 0'),
     checkAmount(table.amountPaid, '>= 0'),
     checkAmount(table.cancelledDue, '>= 0'),
+    checkAmount(table.dueBeforeMoveOut, '>= 0'),
   ],
 );
 

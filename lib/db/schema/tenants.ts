@@ -33,6 +33,9 @@ export const tenants = sqliteTable(
     deposit: integer('deposit'),
     depositSettledOn: text('deposit_settled_on'),
     depositRefunded: integer('deposit_refunded'),
+    /** These two are what undoing the deposit's settlement takes back. */
+    depositDamage: integer('deposit_damage'),
+    depositInstalmentId: text('deposit_instalment_id'),
     status: text('status', { enum: TENANT_STATUSES }).notNull(),
     leaseReminderDays: integer('lease_reminder_days')
       .notNull()
@@ -57,6 +60,7 @@ export const tenants = sqliteTable(
     checkAmount(table.deposit, '>= 0'),
     checkDay(table.depositSettledOn),
     checkAmount(table.depositRefunded, '>= 0'),
+    checkAmount(table.depositDamage, '>= 0'),
     checkOneOf(table.status),
     checkBetween(table.leaseReminderDays, 0, MAX_LEASE_REMINDER_DAYS),
     checkDay(table.enteredOn),

@@ -30,6 +30,8 @@ export const common = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   now: 'Now',
+  warningTitle: 'Save this change?',
+  saveAnyway: 'Yes, save',
   discardTitle: 'Discard changes?',
   discardMessage: "What you entered here hasn't been saved.",
   discard: 'Discard',

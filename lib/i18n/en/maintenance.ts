@@ -29,6 +29,7 @@ export const maintenance = {
   moved: '{{title}}: {{status}}',
   cost: 'Cost',
   linkedCostHint: 'Changing the cost changes its expense too.',
+  costIsRecorded: 'This cost is recorded as an expense. Delete that expense before you clear it.',
   openedOn: 'Opened',
   closedOn: 'Closed',
   closedOnHint: 'Left empty, it is today.',

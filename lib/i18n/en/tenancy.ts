@@ -31,6 +31,20 @@ export const tenancy = {
 
   moveOut: 'Move out',
   lastDayBeforeStart: "The last day can't be before lease start",
+  cancelsRent_one:
+    '{{amount}} of rent for {{count}} past month will no longer be due, and anything paid for it becomes credit.',
+  cancelsRent_other:
+    '{{amount}} of rent for {{count}} past months will no longer be due, and anything paid for them becomes credit.',
+  deletesRepeats_one: '{{count}} repeating expense entered since that day will be deleted.',
+  deletesRepeats_other: '{{count}} repeating expenses entered since that day will be deleted.',
+  startAfterBilling:
+    'Rent was billed before that lease start. To renew, change only the lease end. If the lease really began later, delete the earlier months first.',
+  undoDeposit: 'Undo deposit settlement',
+  undoDepositTitle: 'Hold the deposit again?',
+  undoDepositMessage:
+    'What you kept from it leaves your income, and any charge for damage is removed.',
+  undoDepositFirst:
+    'Damage was charged to the last month. Undo the deposit settlement before you change that month.',
   settleUp: 'Settle up',
   settleUpOffer: '{{name}} has left, and you still hold {{amount}} of theirs.',
   nothingToSettle: 'Nothing to settle',

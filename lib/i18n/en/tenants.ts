@@ -49,5 +49,5 @@ export const tenants = {
   inCredit: '{{amount}} in credit',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
-    'Their rent stops, and their contact details and notes are erased. Their payments stay in your books under their name, marked "former tenant".',
+    'Their rent stops, and their contact details and notes are erased. Their payments stay in your books under their name, marked "former tenant". Documents stay with the property.',
 } as const;

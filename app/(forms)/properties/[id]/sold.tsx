@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/ui/form/form-screen';
 import { NotFound } from '@/components/ui/not-found';
 import { Notice } from '@/components/ui/notice';
 import { useMarkAsSold, usePropertyDetails } from '@/lib/hooks/use-properties';
+import { useEndingWarnings } from '@/lib/hooks/use-tenancy';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { useToday } from '@/lib/stores/today';
 import { saleSchema } from '@/lib/validations/property';
@@ -17,6 +18,7 @@ export default function MarkAsSoldScreen() {
   const property = usePropertyDetails(id);
   const today = useToday();
   const markAsSold = useMarkAsSold();
+  const warnings = useEndingWarnings();
   const form = useZodForm(saleSchema(today), { soldOn: today });
   if (!property) return <NotFound />;
 
@@ -25,6 +27,7 @@ export default function MarkAsSoldScreen() {
       title={t('tenancy.markAsSold')}
       subtitle={property.name}
       form={form}
+      warningOf={({ soldOn }) => warnings.ofSale({ id, soldOn })}
       save={({ soldOn }) => markAsSold.runAsync({ id, soldOn })}
     >
       <Card className="p-4">

@@ -1,0 +1,126 @@
+import {
+  createBooks,
+  givenInstalment,
+  givenProperty,
+  givenTenant,
+  monthsOf,
+  TODAY,
+} from '@/test/support/books';
+
+import { catchUp } from './catch-up';
+import { moveOut } from './moving-out';
+import { deletePayment, setAmountDue } from './payment-writes';
+import { markAsSold } from './sale';
+import { settleUp, undoDepositSettlement } from './settling-up';
+import { updateTenant } from './tenant-writes';
+import { getTenant } from './tenants';
+
+let db;
+beforeEach(() => {
+  db = createBooks();
+});
+
+const dues = (id) => monthsOf(db, id).map((month) => month.amountDue);
+const edit = (id, changes) => updateTenant(db, { id, ...changes }, TODAY);
+
+test("a renewal's start typed over the old one is refused, and cancels nothing", () => {
+  const id = givenTenant(db, { enteredOn: '2027-01-01' });
+  catchUp(db, TODAY);
+
+  expect(() => edit(id, { leaseStart: '2027-03-01' })).toThrow('tenancy.startAfterBilling');
+  expect(dues(id)).toHaveLength(3);
+});
+
+test('correcting a wrong last day brings every month back as it was', () => {
+  const id = givenTenant(db, { leaseStart: '2026-10-01', enteredOn: '2027-01-01' });
+  setAmountDue(db, { tenantId: id, periodMonth: '2026-12', amountDue: 1000_00 });
+  setAmountDue(db, { tenantId: id, periodMonth: '2027-01', amountDue: 0, note: 'Waived' });
+  edit(id, { monthlyRent: 1200_00, rentStarts: 'thisMonth' });
+  const before = monthsOf(db, id);
+
+  edit(id, { status: 'former', leaseEnd: '2026-11-30' });
+  edit(id, { leaseEnd: TODAY });
+  edit(id, { status: 'active' });
+
+  expect(monthsOf(db, id)).toEqual(before);
+});
+
+test('a prorated last month is whole again when the tenant stays longer', () => {
+  const id = givenTenant(db, { enteredOn: '2027-03-01' });
+  moveOut(db, { id, lastDay: '2027-03-13', lastMonthDue: 419_35 }, TODAY);
+
+  edit(id, { leaseEnd: '2027-04-30' });
+
+  expect(dues(id)).toEqual([1000_00]);
+});
+
+test.each([
+  [900_00, 950_00],
+  [1300_00, 1030_00],
+])(
+  'a change to %d from next month, then to %d from this one, bills the second',
+  (first, second) => {
+    const id = givenTenant(db);
+    edit(id, { monthlyRent: first, rentStarts: 'nextMonth' });
+    edit(id, { monthlyRent: second, rentStarts: 'thisMonth' });
+    expect(dues(id)).toEqual([second]);
+  },
+);
+
+test("this month, deleted, comes back at this month's rent and not next month's", () => {
+  const id = givenTenant(db);
+  edit(id, { monthlyRent: 1100_00, rentStarts: 'nextMonth' });
+  deletePayment(db, monthsOf(db, id)[0].id, TODAY);
+  expect(dues(id)).toEqual([1000_00]);
+});
+
+test('rent paid ahead follows a postponed lease start', () => {
+  const id = givenTenant(db, { leaseStart: '2027-04-01' });
+  givenInstalment(db, id, { month: '2027-04' });
+
+  edit(id, { leaseStart: '2027-05-01' });
+  catchUp(db, '2027-05-20');
+
+  expect(getTenant(db, id, '2027-05-20')).toMatchObject({ balance: 0, rentStatus: 'paid' });
+});
+
+test('a tenancy that a sale ended before it began is never billed, also after an edit', () => {
+  const propertyId = givenProperty(db);
+  const id = givenTenant(db, { propertyId, leaseStart: '2027-04-01' });
+  markAsSold(db, { id: propertyId, soldOn: TODAY }, TODAY);
+
+  edit(id, { phone: '0100' });
+  catchUp(db, '2027-05-01');
+
+  expect(dues(id)).toEqual([]);
+});
+
+describe('a deposit settled with damage', () => {
+  let id, unsettled;
+  const standing = () => [getTenant(db, id, TODAY), monthsOf(db, id)];
+
+  beforeEach(() => {
+    id = givenTenant(db, { enteredOn: '2027-02-01', deposit: 1500_00 });
+    moveOut(db, { id, lastDay: '2027-03-01', lastMonthDue: 32_26 }, TODAY);
+    unsettled = standing();
+    settleUp(
+      db,
+      { id, creditRefund: 0, keptForArrears: 1032_26, keptForDamage: 250_00, paidOn: TODAY },
+      TODAY,
+    );
+  });
+
+  test('can be undone', () => {
+    undoDepositSettlement(db, id, TODAY);
+    expect(standing()).toEqual(unsettled);
+  });
+
+  test('holds the last month in place', () => {
+    expect(() => edit(id, { leaseEnd: '2027-02-28' })).toThrow('tenancy.undoDepositFirst');
+  });
+
+  test('is not held again when the tenant moves back in', () => {
+    edit(id, { status: 'active' });
+    expect(getTenant(db, id, TODAY).deposit).toBeNull();
+  });
+});
