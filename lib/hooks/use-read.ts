@@ -1,4 +1,5 @@
-import { type QueryKey, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { type QueryKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import type { Database } from '@/lib/db/database';
@@ -18,13 +19,16 @@ export function useRead<Data extends NonNullable<unknown> | null>(
 ): Data {
   const db = useDatabase();
   const today = useToday();
-  // Wrapped, because React Query treats a bare null as "nothing read yet" in places.
+  // Wrapped, so that a missing record differs from nothing read.
   const queryFn = () => ({ result: read(db, today) });
-  const { data } = useQuery({
-    queryKey: [BOOKS_KEY, ...key, today],
-    queryFn,
-    initialData: queryFn,
-    subscribed: useIsFocused(),
-  });
-  return data.result;
+  const { data } = useQuery<{ result: Data }>(
+    useIsFocused()
+      ? { queryKey: [BOOKS_KEY, ...key, today], queryFn, initialData: queryFn }
+      : { queryKey: [], queryFn: skipToken },
+  );
+
+  // A hidden screen reads nothing, and keeps what it last showed.
+  const [shown, setShown] = useState(data ?? queryFn);
+  if (data && data !== shown) setShown(data);
+  return (data ?? shown).result;
 }
