@@ -19,6 +19,23 @@ const UNNEEDED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges, which expo-notifications brings along.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** Apple's codes for why React Native and Expo use each of these on the device. */
@@ -43,6 +60,11 @@ const config: ExpoConfig = {
     bundleIdentifier: BUNDLE_ID,
     buildNumber: '1',
     supportsTablet: true,
+    // The share sheet's Save Image needs this.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        'Doorbook saves a photo to your library when you choose Save Image.',
+    },
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,

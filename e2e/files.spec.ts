@@ -47,18 +47,11 @@ test('an attached photo survives a backup, "Delete all data", a restore and a re
 });
 
 test('an inspection with a photo from the camera prints as a PDF', async ({ page, landlord }) => {
-  for (const step of [
-    /^Inspections/,
-    /^Move-in/,
-    'Edit inspection',
-    'Add photos',
-    'Take photo',
-    'Take photo',
-    'Use photo',
-    'Save',
-  ]) {
+  for (const step of [/^Inspections/, /^Move-in/, 'Edit inspection', 'Add photos', 'Take photo']) {
     await landlord.tap(step);
   }
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  for (const step of ['Take photo', 'Use photo', 'Save']) await landlord.tap(step);
 
   const pdf = await download(page, () => landlord.tap('Share as PDF'));
 

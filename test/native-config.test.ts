@@ -38,6 +38,7 @@ test('iOS asks only for the camera and photos, each with a reason in our words',
     key.endsWith('UsageDescription'),
   );
   expect(Object.fromEntries(reasons)).toEqual({
+    NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Doorbook saves a photo/),
     NSCameraUsageDescription: expect.stringMatching(/^Doorbook uses the camera/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Doorbook attaches the photos/),
   });

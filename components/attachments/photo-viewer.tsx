@@ -70,7 +70,7 @@ function PhotoViewer({ uri, label }: Props) {
     >
       <GestureDetector gesture={gesture}>
         <Animated.View style={[StyleSheet.absoluteFill, style]}>
-          <Photo uri={uri} label={label} />
+          <Photo uri={uri} label={label} zoomable />
         </Animated.View>
       </GestureDetector>
     </FullScreen>

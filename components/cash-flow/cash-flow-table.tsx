@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +12,6 @@ import type { Month } from '@/lib/rules/calendar';
 import { describeMonth } from './wording';
 
 const SERIES = ['income', 'expenses', 'net'] as const;
-const ROW = 'min-h-11 flex-row flex-wrap content-center items-center justify-end px-3.5 py-1';
 const CELL = 'min-w-[28%] pl-1 text-right';
 
 export function CashFlowTable({
@@ -25,39 +25,53 @@ export function CashFlowTable({
   const formats = useFormats();
   return (
     <RowsCard>
-      <View aria-hidden className={ROW}>
-        <Text variant="caption" tone="muted" className="grow">
-          {t('figures.month')}
-        </Text>
-        {SERIES.map((series) => (
-          <Text key={series} variant="caption" tone="muted" className={CELL}>
-            {t(`figures.${series}`)}
+      <View aria-hidden>
+        <Cells>
+          <Text variant="caption" tone="muted" className="grow">
+            {t('figures.month')}
           </Text>
-        ))}
+          {SERIES.map((series) => (
+            <Text key={series} variant="caption" tone="muted" className={CELL}>
+              {t(`figures.${series}`)}
+            </Text>
+          ))}
+        </Cells>
       </View>
       {months.map((row) => (
         <Tappable
           key={row.month}
           aria-label={describeMonth(row, formats)}
           onPress={() => onOpen(row.month)}
-          className={ROW}
         >
-          <Text variant="label" className="grow">
-            {formats.dates.shortMonthName(row.month)}
-          </Text>
-          {SERIES.map((series) => (
-            <Numerals
-              key={series}
-              variant={series === 'net' ? 'badge' : 'caption'}
-              tone={toneOf(row[series])}
-              className={CELL}
-            >
-              {formats.money.format(row[series])}
-            </Numerals>
-          ))}
+          <Cells>
+            <Text variant="label" className="grow">
+              {formats.dates.shortMonthName(row.month)}
+            </Text>
+            {SERIES.map((series) => (
+              <Numerals
+                key={series}
+                variant={series === 'net' ? 'badge' : 'caption'}
+                tone={toneOf(row[series])}
+                className={CELL}
+              >
+                {formats.money.format(row[series])}
+              </Numerals>
+            ))}
+          </Cells>
         </Tappable>
       ))}
     </RowsCard>
+  );
+}
+
+/** The padding is on a view of its own, since Yoga would leave it out of the cells' percentages. */
+function Cells({ children }: PropsWithChildren) {
+  return (
+    <View className="px-3.5">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end py-1">
+        {children}
+      </View>
+    </View>
   );
 }
 

@@ -12,6 +12,7 @@ import type { PdfPreviewProps } from '@/lib/services/pdf-preview';
 import { PreviewFrame } from './preview-frame';
 
 const GRANT_READ_PERMISSION = 1;
+const ALREADY_OPEN = 'ERR_ACTIVITY_ALREADY_STARTED';
 
 export function SystemPdfPreview(props: PdfPreviewProps) {
   if (Platform.OS === 'android') return <OpenInViewer {...props} />;
@@ -36,7 +37,7 @@ function OpenInViewer({ uri, onShare }: PdfPreviewProps) {
       data: new File(uri).contentUri,
       type: PDF,
       flags: GRANT_READ_PERMISSION,
-    }).catch(() => setHasViewer(false));
+    }).catch(({ code }) => setHasViewer(code === ALREADY_OPEN));
 
   return (
     <EmptyState

@@ -43,20 +43,22 @@ export function RentTotalsCard({
         </View>
         <ProgressBar part={collected} whole={due} />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 px-4 py-3">
-        <FigureButton
-          label={t('rent.filters.pending')}
-          value={money.format(pending)}
-          tone={pending > 0 ? 'warning' : 'ink'}
-          onPress={() => onShow('notYetLate')}
-        />
-        <FigureButton
-          label={t('rent.filters.late')}
-          value={money.format(late)}
-          tone={late > 0 ? 'danger' : 'ink'}
-          onPress={() => onShow('late')}
-          className="min-w-[45%]"
-        />
+      <View className="px-4 py-3">
+        <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+          <FigureButton
+            label={t('rent.filters.pending')}
+            value={money.format(pending)}
+            tone={pending > 0 ? 'warning' : 'ink'}
+            onPress={() => onShow('notYetLate')}
+          />
+          <FigureButton
+            label={t('rent.filters.late')}
+            value={money.format(late)}
+            tone={late > 0 ? 'danger' : 'ink'}
+            onPress={() => onShow('late')}
+            className="min-w-[45%]"
+          />
+        </View>
       </View>
     </RowsCard>
   );

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { use } from 'react';
 
 import { Onboarding } from '@/components/onboarding/onboarding';
@@ -15,15 +15,16 @@ export function MainStack() {
   if (!useSettings()) return <Onboarding />;
 
   return (
-    <>
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
+    >
       <Stack
         screenOptions={{
           headerShown: false,
           animation: reduceMotion ? 'none' : 'default',
-          contentStyle: { backgroundColor: palette.page },
         }}
       />
       <TabNavigation />
-    </>
+    </ThemeProvider>
   );
 }

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Floating } from '@/components/ui/floating';
@@ -70,7 +70,8 @@ function TabButton({ tab, isCurrent }: { tab: Tab; isCurrent: boolean }) {
   const label = t(`shell.tabs.${tab.name}`);
   return (
     <Tappable
-      role="tab"
+      // iOS has no trait for a tab, and would read it with no role.
+      role={Platform.select({ ios: 'button', default: 'tab' })}
       aria-label={label}
       aria-selected={isCurrent}
       // As in the system's own tab bars, labels keep their size and a long press enlarges them.

@@ -5,12 +5,16 @@ import { useServices } from '@/lib/services/services';
 
 import { Text } from './text';
 
+/** Focus sent before the native view has mounted and slid in is dropped. */
+const ON_SCREEN_MS = 300;
+
 /** Takes the screen reader's focus when its sheet or dialog opens. */
 export function OverlayTitle({ title }: { title: string }) {
   const ref = useRef<View>(null);
   const { focusScreenReader } = useServices();
   useEffect(() => {
-    if (ref.current) focusScreenReader(ref.current);
+    const timer = setTimeout(() => ref.current && focusScreenReader(ref.current), ON_SCREEN_MS);
+    return () => clearTimeout(timer);
   }, [focusScreenReader]);
 
   return (

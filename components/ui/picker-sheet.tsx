@@ -3,6 +3,7 @@ import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHaptic } from '@/lib/hooks/use-haptic';
@@ -47,6 +48,7 @@ export function openPicker(props: PickerProps) {
 function SearchablePicker(picker: PickerProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [search, setSearch] = useState('');
   const matches = picker.options.filter(({ label, caption }) =>
     matchesSearch(joinFacts(label, caption), search),
@@ -64,7 +66,10 @@ function SearchablePicker(picker: PickerProps) {
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => <OptionRow option={item} picker={picker} />}
         ListEmptyComponent={NoMatches}
-        contentContainerStyle={{ padding: PAGE_MARGIN, paddingBottom: bottom + PAGE_MARGIN }}
+        contentContainerStyle={{
+          padding: PAGE_MARGIN,
+          paddingBottom: Math.max(bottom, keyboardHeight) + PAGE_MARGIN,
+        }}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -12,6 +12,6 @@ export function browserPickers(files: BrowserFiles): Pickers {
   return {
     pickFile: (mimeTypes) => phonePickers.pickFile(mimeTypes).then(saveAll),
     pickPhotos: (limit) => phonePickers.pickPhotos(limit).then(saveAll),
-    reencodePhoto: (uri, longestSide) => phonePickers.reencodePhoto(uri, longestSide).then(save),
+    reencodePhoto: (...request) => phonePickers.reencodePhoto(...request).then(save),
   };
 }

@@ -4,3 +4,8 @@ textarea,
 [tabindex='-1'] {
   outline: none;
 }
+
+/* On a phone, text in a row can shrink below its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}

@@ -22,7 +22,8 @@ export async function createBrowserServices(): Promise<Omit<Services, 'billing'>
     region: readPhoneRegion(),
     haptics: { selection: doNothing, success: doNothing, warning: doNothing, error: doNothing },
     focusScreenReader: (view) => {
-      if (!(view instanceof HTMLElement)) return;
+      const isTyping = document.activeElement instanceof HTMLInputElement;
+      if (isTyping || !(view instanceof HTMLElement)) return;
       view.tabIndex = -1;
       view.focus({ preventScroll: true });
     },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DevServices } from '../services';
@@ -13,6 +14,8 @@ export type DevMenuProps = { services: DevServices; relaunch: () => void };
 export function DevMenu(props: DevMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { bottom } = useSafeAreaInsets();
+  // A form lifts Save by the keyboard's height, measured from the bottom of the screen.
+  if (useKeyboardState((keyboard) => keyboard.isVisible)) return null;
   return (
     <View testID="dev-menu" style={[styles.strip, { paddingBottom: bottom }]}>
       <DevButton label="Dev menu" onPress={() => setIsOpen(!isOpen)} />

@@ -11,6 +11,7 @@ import { ATTACHMENTS_FOLDER } from './folders';
 
 export const PDF = 'application/pdf';
 export const JPEG = 'image/jpeg';
+const PNG = 'image/png';
 
 const MAX_MEGABYTES = 20;
 export const MAX_ATTACHMENT_BYTES = MAX_MEGABYTES * 1024 * 1024;
@@ -26,14 +27,16 @@ export async function prepareAttachment(
   const isPdf = startsLikePdf(files, picked.uri);
   if (!isPdf && !picked.mimeType?.startsWith('image/')) throw new Refusal('attachments.wrongType');
 
+  // A PNG stays one, since as a JPEG its transparent parts would turn black on Android.
+  const imageType = picked.mimeType === PNG ? PNG : JPEG;
+  const mimeType = isPdf ? PDF : imageType;
   const uri = isPdf
     ? picked.uri
-    : await pickers.reencodePhoto(picked.uri, PHOTO_LONGEST_SIDE).catch(refuseImage);
+    : await pickers.reencodePhoto(picked.uri, PHOTO_LONGEST_SIDE, imageType).catch(refuseImage);
   const sizeBytes = files.sizeOf(uri) ?? 0;
   if (sizeBytes > MAX_ATTACHMENT_BYTES)
     throw new Refusal('attachments.tooLarge', { max: MAX_MEGABYTES });
 
-  const mimeType = isPdf ? PDF : JPEG;
   return {
     fileUri: `${ATTACHMENTS_FOLDER}/${files.uniqueName()}.${extensionOf(mimeType)}`,
     mimeType,
@@ -58,7 +61,7 @@ export async function exportDocument(
   return { uri, mimeType };
 }
 
-const extensionOf = (mimeType: string) => (mimeType === PDF ? 'pdf' : 'jpg');
+const extensionOf = (mimeType: string) => ({ [PDF]: 'pdf', [PNG]: 'png' })[mimeType] ?? 'jpg';
 
 function refuseImage(): never {
   throw new Refusal('attachments.unreadableImage');

@@ -40,9 +40,10 @@ function toWesternNotation(text: string) {
 }
 
 function stripCurrency(text: string, currency: string) {
-  const sign = `(?:${currency} ?\\p{Sc}?|[a-z]{0,3}\\p{Sc}|(?:${LETTER_SIGNS})\\.?)`;
+  const sign = `(?:${currency} ?¤?|[a-z]{0,3}¤|(?:${LETTER_SIGNS})\\.?)`;
   return text
-    .replace(new RegExp(`^([-( ]*)${sign}|${sign}([) ]*)$`, 'giu'), '$1$2')
+    .replace(/\p{Sc}/gu, '¤')
+    .replace(new RegExp(`^([-( ]*)${sign}|${sign}([) ]*)$`, 'gi'), '$1$2')
     .trim()
     .replace(/[.,/]-$/, '');
 }

@@ -14,10 +14,15 @@ export function openPhoneScratchDatabase(): ScratchDatabase {
   return { db: drizzle(reusingStatements(connection)), close: () => connection.closeSync() };
 }
 
+const DO_NOTHING = 'select 1 where 0';
+
 /** Drizzle prepares a statement for every query and frees none, which would leak native memory. */
 function reusingStatements(connection: SQLiteDatabase): SQLiteDatabase {
   const statements = new Map<string, SQLiteStatement>();
-  function prepareSync(source: string) {
+  function prepareSync(source: string): SQLiteStatement {
+    // On a full disk SQLite has rolled back already, and a second rollback's error would hide the cause.
+    if (source.startsWith('rollback') && !connection.isInTransactionSync())
+      return prepareSync(DO_NOTHING);
     const statement = statements.get(source) ?? connection.prepareSync(source);
     statements.set(source, statement);
     return statement;

@@ -36,6 +36,11 @@ describe.each([
     expect([files.sizeOf(uri), files.sizeOf(files.cacheUri('moved.bin'))]).toEqual([null, 5]);
   });
 
+  test('moving a missing file spares the one at the destination', async () => {
+    await expect(files.move(files.cacheUri('gone.bin'), uri)).rejects.toThrow();
+    expect(files.sizeOf(uri)).toBe(5);
+  });
+
   test('removing a folder takes its files, and twice is no error', () => {
     files.remove(files.cacheUri('new'));
     files.remove(files.cacheUri('new'));

@@ -59,14 +59,21 @@ export const phoneFiles: Files = {
     return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
   },
 
-  copy: (fromUri, toUri) => new File(fromUri).copy(withFolders(toUri), { overwrite: true }),
-  move: (fromUri, toUri) => new File(fromUri).move(withFolders(toUri), { overwrite: true }),
+  copy: async (fromUri, toUri) => existing(fromUri).copy(withFolders(toUri), { overwrite: true }),
+  move: async (fromUri, toUri) => existing(fromUri).move(withFolders(toUri), { overwrite: true }),
 
   remove(uri) {
     const { exists, isDirectory } = Paths.info(uri);
     if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
   },
 };
+
+/** Expo deletes the destination before it looks for the source. */
+function existing(uri: string) {
+  const file = new File(uri);
+  if (!file.exists) throw new Error(`${file.name} is no longer there`);
+  return file;
+}
 
 function withFolders(uri: string) {
   const file = new File(uri);

@@ -139,3 +139,10 @@ test('on Android the first install time stands in for a receipt', async () => {
   getInstallationTimeAsync.mockResolvedValue(new Date(1000));
   expect(await billing.getLegacyReceipt()).toEqual({ purchasedAt: 1000 });
 });
+
+test('the app transaction is read once, and again after Restore', async () => {
+  store.getAppTransaction.mockResolvedValue({ isVerified: true });
+  for (const call of ['getLegacyReceipt', 'getLegacyReceipt', 'restore', 'getLegacyReceipt'])
+    await billing[call]();
+  expect(store.getAppTransaction).toHaveBeenCalledTimes(2);
+});

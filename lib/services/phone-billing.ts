@@ -29,6 +29,9 @@ const RESULTS_BY_CODE: Record<string, BillingResult> = {
 const PLAY_ITEM_ALREADY_OWNED = 'play:7';
 
 export function createPhoneBilling(storeModule: StoreBilling | null): Billing {
+  // Read once a launch, and again by Restore: in the sandbox, reading it can ask to sign in.
+  let firstDownload: Promise<number | null> | undefined;
+
   function installedStore() {
     if (!storeModule) throw errorWithCode('noStore');
     return storeModule;
@@ -75,7 +78,9 @@ export function createPhoneBilling(storeModule: StoreBilling | null): Billing {
         const purchase = await store.purchase(productId, isSubscription);
         if (purchase.state === 'unverified') throw errorWithCode('unverified');
         await finish(store, purchase);
-        return purchase.state === 'owned' ? 'success' : 'pending';
+        return purchase.state === 'owned' && purchase.productId === productId
+          ? 'success'
+          : 'pending';
       } catch (error) {
         if (codeOf(error) !== PLAY_ITEM_ALREADY_OWNED) return resultOf(error);
         return (await getOwnedProductIds()).includes(productId) ? 'success' : 'pending';
@@ -86,6 +91,7 @@ export function createPhoneBilling(storeModule: StoreBilling | null): Billing {
       try {
         const store = await onlineStore();
         if (Platform.OS === 'ios') await store.sync();
+        firstDownload = undefined;
         await getOwnedProductIds();
         return 'success';
       } catch (error) {
@@ -94,7 +100,8 @@ export function createPhoneBilling(storeModule: StoreBilling | null): Billing {
     },
 
     async getLegacyReceipt() {
-      const purchasedAt = await readFirstDownloadTime(installedStore());
+      firstDownload ??= readFirstDownloadTime(installedStore());
+      const purchasedAt = await firstDownload;
       return purchasedAt !== null && purchasedAt < LEGACY_CUTOFF ? { purchasedAt } : null;
     },
 

@@ -87,3 +87,19 @@ test('a query that runs twice is prepared once', () => {
 
   expect(prepareSync).toHaveBeenCalledTimes(1);
 });
+
+test('a full disk that has ended its own transaction is reported as a full disk', () => {
+  const prepareSync = (source) => ({
+    executeSync() {
+      if (source === 'rollback') throw new Error('no transaction is active');
+      return {};
+    },
+  });
+  openDatabaseSync.mockReturnValue({ prepareSync, isInTransactionSync: () => false });
+
+  expect(() =>
+    openPhoneDatabase().transaction(() => {
+      throw new Error('disk is full');
+    }),
+  ).toThrow('disk is full');
+});

@@ -8,7 +8,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 function givenPhoto(width, height) {
@@ -53,4 +53,10 @@ test('a small photo is saved afresh as JPEG, and not enlarged', async () => {
   expect(await phonePickers.reencodePhoto('file:///photo.png', 2400)).toBe('file:///fresh.jpg');
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   expect(context.resize).not.toHaveBeenCalled();
+});
+
+test('a PNG can stay a PNG', async () => {
+  const { image } = givenPhoto(800, 600);
+  await phonePickers.reencodePhoto('file:///scan.png', 2400, 'image/png');
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'png' }));
 });

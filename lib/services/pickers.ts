@@ -8,8 +8,8 @@ export type PickedFile = { uri: string; name?: string; mimeType?: string };
 export type Pickers = {
   pickFile(mimeTypes: string[]): Promise<PickedFile[]>;
   pickPhotos(limit: number): Promise<PickedFile[]>;
-  /** A fresh JPEG no larger than `longestSide` pixels, with none of the original's metadata. */
-  reencodePhoto(uri: string, longestSide: number): Promise<string>;
+  /** A fresh copy no larger than `longestSide` pixels, with none of the original's metadata. */
+  reencodePhoto(uri: string, longestSide: number, mimeType?: string): Promise<string>;
 };
 
 export const phonePickers: Pickers = {
@@ -25,10 +25,12 @@ export const phonePickers: Pickers = {
       allowsMultipleSelection: limit > 1,
       selectionLimit: limit,
     });
-    return (assets ?? []).slice(0, limit).map(({ uri }) => ({ uri, mimeType: 'image/*' }));
+    return (assets ?? [])
+      .slice(0, limit)
+      .map(({ uri, mimeType = 'image/*' }) => ({ uri, mimeType }));
   },
 
-  async reencodePhoto(uri, longestSide) {
+  async reencodePhoto(uri, longestSide, mimeType) {
     const context = ImageManipulator.manipulate(uri);
     const original = await context.renderAsync();
     if (Math.max(original.width, original.height) > longestSide) {
@@ -37,7 +39,10 @@ export const phonePickers: Pickers = {
       );
     }
     const resized = await context.renderAsync();
-    const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+    const saved = await resized.saveAsync({
+      format: mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG,
+      compress: 0.8,
+    });
     // Decoded photos are large, and several in a row would wait too long for garbage collection.
     for (const held of new Set([context, original, resized])) held.release();
     return saved.uri;

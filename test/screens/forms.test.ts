@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { countRows } from '@/lib/db/database';
 import { expenses } from '@/lib/db/schema';
 import { failOn } from '@/test/support/books';
-import { fill, tap } from '@/test/support/landlord';
+import { fill, tabBar, tap } from '@/test/support/landlord';
 import { launch, settle } from '@/test/support/launch';
 
 const saveButton = () => screen.getByRole('button', { name: 'Save' });
@@ -80,5 +80,5 @@ test('"Discard" leaves without saving', async () => {
 });
 
 test('a form has no tab bar', () => {
-  expect(screen.queryAllByRole('tab')).toEqual([]);
+  expect(tabBar()).toBeUndefined();
 });

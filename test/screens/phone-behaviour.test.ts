@@ -29,6 +29,8 @@ test('an open sheet takes the screen reader and hides what is behind it', async 
   const { focusScreenReader } = await launch({ db });
   await tap('Add to your books');
 
+  await act(() => jest.advanceTimersByTimeAsync(300));
+
   expect(focusScreenReader).toHaveBeenCalled();
   expect(screen.queryByRole('heading', { name: 'Dashboard' })).toBeNull();
 });

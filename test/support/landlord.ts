@@ -10,7 +10,9 @@ async function press(role, name, scope) {
 
 export const tap = (name, scope = screen) => press('button', name, scope);
 
-export const openTab = (name) => press('tab', name, screen);
+export const tabBar = () => screen.UNSAFE_queryAllByProps({ role: 'tablist' }).at(-1);
+
+export const openTab = (name) => tap(name, within(tabBar()));
 
 /** Taps a chip, or an option in an open picker. */
 export const choose = (name, scope = screen) => press('radio', name, scope);

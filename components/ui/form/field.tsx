@@ -15,7 +15,7 @@ export function Field({ label, required, hint, error, children }: Props) {
   useAnnounce(error);
   return (
     <View className="gap-1.5">
-      <Text aria-hidden variant="label">
+      <Text variant="label">
         {label}
         {required && (
           <Text variant="label" tone="danger">
