@@ -45,8 +45,6 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()) {
   return { ...files, contents, read, write };
 }
 
-export type MemoryFiles = ReturnType<typeof createMemoryFiles>;
-
 /** The preview puts a `blob:` address and `#` before a URI, so that the page can show the file. */
 const keyOf = (uri: string) => uri.replace(/^blob:[^#]*#/, '');
 

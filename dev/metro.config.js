@@ -9,6 +9,7 @@ const config = getDefaultConfig(__dirname);
 
 // The app's source is outside this workspace, where edits would otherwise go unnoticed.
 config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.blockList = [config.resolver.blockList, /test-results|docs[/\\]screenshots/].flat();
 
 // The browser's SQLite is WebAssembly.
 config.resolver.assetExts.push('wasm');

@@ -15,8 +15,7 @@ export function auditScreen() {
       faults.push(`Too small: ${nameOf(control)}`);
   }
 
-  // A report's table is meant to scroll sideways inside its card.
-  for (const element of shown.filter((each) => !each.closest('[role=table]'))) {
+  for (const element of shown) {
     const { left, right, width } = element.getBoundingClientRect();
     const isText = element.childElementCount === 0 && element.textContent;
     const parent = element.parentElement.getBoundingClientRect();

@@ -68,11 +68,11 @@ test('320 wide, 200% text', async ({ page, landlord }, testInfo) => {
   ]);
 });
 
-/** A browser has no font scale. The kit's sizes are doubled, but for the labels that never scale. */
+/** A browser has no font scale. This enlarges the kit's sizes as a phone at 200% does. */
 function doubleTextSize() {
   const rules = [12, 13, 14, 15, 18, 22, 30].map(
     (size) =>
-      `:not([aria-hidden]) > [class*="text-[${size}px]"] { font-size: ${size * 2}px !important; line-height: 1.3 !important }`,
+      `:not([aria-hidden]) > [class*="text-[${size}px]"] { font-size: ${size * (size < 22 ? 2 : 1.5)}px !important; line-height: 1.3 !important }`,
   );
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(rules.join('\n'));

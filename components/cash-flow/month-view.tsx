@@ -27,7 +27,10 @@ export function MonthView({ month, propertyId }: { month: Month; propertyId?: st
       renderItem={(row) => (
         <Card>
           {'category' in row ? (
-            <ExpenseLine expense={row} caption={row.propertyName ?? t('expenses.general')} />
+            <ExpenseLine
+              expense={{ ...row, amount: -row.amount }}
+              caption={row.propertyName ?? t('expenses.general')}
+            />
           ) : (
             <InstalmentLine instalment={row} />
           )}

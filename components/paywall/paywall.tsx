@@ -41,15 +41,17 @@ export function Paywall({ onUnlocked }: { onUnlocked?: () => void }) {
           <Icon name="sparkles" color="accent-text" size={36} />
         </Hero>
       </View>
-      <Card className="flex-row flex-wrap gap-y-2.5 p-3.5">
-        {Object.values(t('paywall.benefits', { returnObjects: true })).map((benefit) => (
-          <View key={benefit} className="w-1/2 flex-row items-center gap-2 pr-1">
-            <Icon name="checkmark-circle" color="accent-text" size={16} />
-            <Text variant="detail" className="flex-1">
-              {benefit}
-            </Text>
-          </View>
-        ))}
+      <Card className="p-3.5">
+        <View className="flex-row flex-wrap gap-y-2">
+          {t('paywall.benefits', { returnObjects: true }).map((benefit) => (
+            <View key={benefit} className="min-w-[49%] max-w-full flex-row items-center gap-2 pr-1">
+              <Icon name="checkmark-circle" color="accent-text" size={16} />
+              <Text variant="detail" className="shrink">
+                {benefit}
+              </Text>
+            </View>
+          ))}
+        </View>
       </Card>
       <Plans
         buying={purchase.isPending ? purchase.variables : undefined}

@@ -27,6 +27,7 @@ export function PerformanceList() {
 
   return (
     <ListScreen
+      wide
       title={t('figures.performance')}
       subtitle={dates.range(window)}
       items={[...rows].sort((a, b) => rank(b) - rank(a))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProField } from '@/components/paywall/locks';
 import { TitledCard } from '@/components/ui/card';
+import { FieldRow } from '@/components/ui/form/field';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import { goBack } from '@/components/ui/navigation';
@@ -45,10 +46,14 @@ export function PropertyForm({ property }: { property?: Property }) {
           autoFocus={!property}
         />
         <TextField name="address1" label={t('properties.address')} kind="name" required />
-        <TextField name="address2" label={t('properties.address2')} kind="name" />
-        <TextField name="city" label={t('properties.city')} kind="name" required />
-        <TextField name="postcode" label={t('properties.postcode')} kind="code" />
-        <TextField name="unitLabel" label={t('properties.unitLabel')} kind="name" />
+        <FieldRow>
+          <TextField name="address2" label={t('properties.address2')} kind="name" />
+          <TextField name="unitLabel" label={t('properties.unitLabel')} kind="name" />
+        </FieldRow>
+        <FieldRow>
+          <TextField name="city" label={t('properties.city')} kind="name" required />
+          <TextField name="postcode" label={t('properties.postcode')} kind="code" />
+        </FieldRow>
       </TitledCard>
       <TitledCard title={t('properties.rentSection')} icon="cash-outline">
         <TextField name="monthlyRent" label={t('properties.monthlyRent')} kind="amount" required />

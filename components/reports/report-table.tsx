@@ -1,63 +1,65 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { RowsCard } from '@/components/ui/card';
-import { Numerals } from '@/components/ui/text';
+import { PAGE_MARGIN } from '@/components/ui/page';
+import { Numerals, Text } from '@/components/ui/text';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useRowLimit } from '@/lib/hooks/use-row-limit';
 import { naturalWidths } from '@/lib/reports/layout';
-import { formatRow, isNumeric, type Report } from '@/lib/reports/report';
+import {
+  type Column,
+  formatRow,
+  type FormattedRow,
+  isNumeric,
+  type Report,
+} from '@/lib/reports/report';
+import { sumOf } from '@/lib/rules/money';
 
 /** Inter at 12 points, which runs wider than the fonts of a printed page. */
 const POINTS_PER_EM = 13;
 const CELL_PADDING = 16;
-/** Narrower than on paper, so that more columns are in view on a phone. */
-const WIDEST_TEXT = 8.5;
+const WIDEST_TEXT_EMS = 8;
 
+/** In columns where they fit the window, and otherwise as a block of labelled cells for each row. */
 export function ReportTable({ report: { columns, rows } }: { report: Report }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { fontScale } = useWindowDimensions();
-  const rowLimit = useRowLimit(40);
+  const window = useWindowDimensions();
+  const rowLimit = useRowLimit(30);
   const shown = rows.slice(0, rowLimit.limit).map((row) => formatRow(row, columns, formats));
-  const widths = naturalWidths(columns, shown, WIDEST_TEXT).map(
-    (ems) => ems * POINTS_PER_EM * fontScale + CELL_PADDING,
+  const widths = naturalWidths(columns, shown, WIDEST_TEXT_EMS).map(
+    (ems) => ems * POINTS_PER_EM * window.fontScale + CELL_PADDING,
   );
-  const headings = columns.map(({ heading }) => heading);
-
-  const cells = (texts: string[], isStrong: boolean) =>
-    columns.map((column, index) => (
-      <View key={column.heading} className="grow px-2 py-2.5" style={{ width: widths[index] }}>
-        <Numerals
-          variant={isStrong ? 'badge' : 'caption'}
-          className={clsx(isNumeric(column) && 'text-right')}
-        >
-          {texts[index]}
-        </Numerals>
-      </View>
-    ));
+  const fits = sumOf(widths, (width) => width) <= window.width - 2 * PAGE_MARGIN;
 
   return (
     <RowsCard>
-      <ScrollView role="table" horizontal contentContainerClassName="grow" persistentScrollbar>
-        <View className="grow">
-          <View aria-hidden className="flex-row bg-accent-tint px-1">
-            {cells(headings, true)}
-          </View>
-          {shown.map(({ texts, isTotal }, index) => (
-            <View
-              key={index}
-              accessible
-              aria-label={describeRow(headings, texts)}
-              className={clsx('flex-row border-t border-outline px-1', isTotal && 'bg-muted-tint')}
-            >
-              {cells(texts, isTotal)}
-            </View>
-          ))}
+      {fits && (
+        <View aria-hidden className="bg-accent-tint">
+          <CellsInColumns
+            columns={columns}
+            widths={widths}
+            row={{ texts: columns.map(({ heading }) => heading), isTotal: true }}
+          />
         </View>
-      </ScrollView>
+      )}
+      {shown.map((row, index) => (
+        <View
+          key={index}
+          accessible
+          aria-label={describeRow({ columns, row })}
+          className={clsx(row.isTotal && 'bg-muted-tint')}
+        >
+          {fits ? (
+            <CellsInColumns columns={columns} widths={widths} row={row} />
+          ) : (
+            <LabelledCells columns={columns} row={row} />
+          )}
+        </View>
+      ))}
       {rows.length > rowLimit.limit && (
         <Button label={t('common.showMore')} look="quiet" small onPress={rowLimit.showMore} />
       )}
@@ -65,7 +67,52 @@ export function ReportTable({ report: { columns, rows } }: { report: Report }) {
   );
 }
 
-const describeRow = (headings: string[], texts: string[]) =>
-  headings
-    .flatMap((heading, index) => (texts[index] ? `${heading}: ${texts[index]}` : []))
+type RowProps = { columns: Column[]; row: FormattedRow };
+
+function CellsInColumns({ columns, widths, row }: RowProps & { widths: number[] }) {
+  return (
+    <View className="flex-row">
+      {columns.map((column, index) => (
+        <View
+          key={column.heading}
+          className="shrink grow px-2 py-2.5"
+          style={{ width: widths[index] }}
+        >
+          <Numerals
+            variant={row.isTotal ? 'badge' : 'caption'}
+            className={clsx(isNumeric(column) && 'text-right')}
+          >
+            {row.texts[index]}
+          </Numerals>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function LabelledCells(props: RowProps) {
+  return (
+    <View className="px-3.5 py-3">
+      <View className="flex-row flex-wrap gap-y-2">
+        {filledCells(props).map(({ heading, text }) => (
+          <View key={heading} className="min-w-[33%] max-w-full pr-2">
+            <Text variant="caption" tone="muted">
+              {heading}
+            </Text>
+            <Numerals variant="label">{text}</Numerals>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const filledCells = ({ columns, row }: RowProps) =>
+  columns
+    .map(({ heading }, index) => ({ heading, text: row.texts[index] }))
+    .filter(({ text }) => text);
+
+const describeRow = (props: RowProps) =>
+  filledCells(props)
+    .map(({ heading, text }) => `${heading}: ${text}`)
     .join(', ');

@@ -7,6 +7,7 @@ import type { TenantProps } from '@/components/tenants/tenant-route';
 import { Card, RowsCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SelectField } from '@/components/ui/form/choice-fields';
+import { FieldRow } from '@/components/ui/form/field';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import { Screen } from '@/components/ui/screen';
@@ -104,22 +105,19 @@ function MonthsForm({
       <RowsCard>
         {rows.fields.map(({ id, periodMonth }, index) => (
           <View key={id} className="gap-3 p-4">
-            <View className="flex-row flex-wrap gap-3">
-              <View className="grow basis-36">
-                <TextField
-                  name={`months.${index}.amountDue`}
-                  label={t('tenancy.dueFor', { month: dates.shortMonth(periodMonth) })}
-                  kind="amount"
-                />
-              </View>
-              <View className="grow basis-36">
-                <TextField
-                  name={`months.${index}.amount`}
-                  label={t('tenancy.paidFor', { month: dates.shortMonth(periodMonth) })}
-                  kind="amount"
-                />
-              </View>
-            </View>
+            <FieldRow>
+              <TextField
+                name={`months.${index}.amountDue`}
+                label={t('tenancy.dueFor', { month: dates.shortMonth(periodMonth) })}
+                kind="amount"
+              />
+
+              <TextField
+                name={`months.${index}.amount`}
+                label={t('tenancy.paidFor', { month: dates.shortMonth(periodMonth) })}
+                kind="amount"
+              />
+            </FieldRow>
             {prorationOffer(periodMonth, index)}
           </View>
         ))}

@@ -35,7 +35,8 @@ type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: TextTone };
 export function Text({ variant = 'body', tone = 'ink', className, ...props }: Props) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // As in the system's own type scale, what is already large grows less.
+      maxFontSizeMultiplier={variant === 'title' || variant === 'display' ? 1.5 : 2}
       className={clsx(VARIANTS[variant], TONES[tone], className)}
       {...props}
     />

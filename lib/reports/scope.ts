@@ -9,7 +9,7 @@ import { splitByMonth } from '@/lib/rules/periods';
 /** What every report is built with. */
 export type ReportContext = { db: Database; today: Day; pace: Pace };
 
-export const subjectOf = (db: Database, propertyId: string | undefined) =>
+const subjectOf = (db: Database, propertyId: string | undefined) =>
   propertyId ? mustExist(getPropertyName(db, propertyId)) : t('properties.all');
 
 export const scopeOf = (db: Database, { from, to, propertyId }: RangeFilter) => ({

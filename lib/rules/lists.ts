@@ -1,4 +1,4 @@
-/** Hermes has no `Map.groupBy`. */
+/** Hermes lacks the built-in one. */
 export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key) {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
+import { hideToast } from './toast';
+
 type Overlay = {
   content: ReactElement | null;
   /** Tells one opening from the next. */
@@ -15,6 +17,7 @@ export const useOverlay = create<Overlay>(() => ({ content: null, key: 0, dismis
 
 export function openOverlay(content: ReactElement, dismiss = closeOverlay) {
   Keyboard.dismiss();
+  hideToast();
   useOverlay.setState(({ key }) => ({ content, key: key + 1, dismiss }));
 }
 

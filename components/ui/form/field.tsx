@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { Children, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { useAnnounce } from '@/lib/hooks/use-announce';
@@ -40,3 +40,14 @@ export function Field({ label, required, hint, error, children }: Props) {
 
 /** `revalidates` names another field whose rule depends on this one. */
 export type TypedFieldProps = FieldProps & { revalidates?: string };
+
+/** Short fields side by side, where there is room. */
+export function FieldRow({ children }: PropsWithChildren) {
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      {Children.map(children, (field) => (
+        <View className="grow basis-36">{field}</View>
+      ))}
+    </View>
+  );
+}

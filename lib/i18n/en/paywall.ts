@@ -4,14 +4,18 @@ export const paywall = {
   title: 'Room to grow.',
   message:
     'Free covers {{limit}} properties with their tenants, rent and expenses. Pro adds the rest.',
-  benefits: {
-    properties: 'Unlimited properties',
-    figures: 'Cash flow and performance',
-    tax: 'Tax-ready summary',
-    reminders: 'Rent and lease reminders',
-    documents: 'Documents and inspections',
-    maintenance: 'Maintenance and screening',
-  },
+  benefits: [
+    'Unlimited properties',
+    'Tax summary',
+    'Cash flow',
+    'Performance',
+    'Rent reminders',
+    'Lease reminders',
+    'Documents',
+    'Inspections',
+    'Maintenance',
+    'Tenant screening',
+  ],
   plans: {
     monthly: { name: 'Monthly', terms: 'Renews each month until you cancel' },
     yearly: { name: 'Yearly', terms: 'Renews each year until you cancel' },
