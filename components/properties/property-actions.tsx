@@ -6,8 +6,8 @@ import { RecordActions } from '@/components/ui/record-actions';
 import type { Property } from '@/lib/db/schema';
 import {
   useCountPropertyRecords,
+  useDeleteProperty,
   useMarkAsNotSold,
-  useRemoveProperty,
 } from '@/lib/hooks/use-properties';
 import { describeCounts } from '@/lib/i18n/describe-counts';
 
@@ -20,10 +20,10 @@ export function PropertyActions({
 }) {
   const { t } = useTranslation();
   const countRecords = useCountPropertyRecords();
-  const removeProperty = useRemoveProperty();
+  const deleteProperty = useDeleteProperty();
   const markAsNotSold = useMarkAsNotSold();
   const sell = {
-    label: t('tenancy.markAsSold'),
+    label: t(soldOn ? 'tenancy.changeSoldOn' : 'tenancy.markAsSold'),
     onPress: () => router.push(`/properties/${id}/sold`),
   };
   const unsell = { label: t('tenancy.markAsNotSold'), onPress: () => markAsNotSold.run(id) };
@@ -37,7 +37,7 @@ export function PropertyActions({
       title: t('properties.deleteTitle', { name }),
       message: soldOn ? warning : `${warning}\n\n${t('tenancy.soldInstead')}`,
       alternative: soldOn ? undefined : sell,
-      onDelete: () => removeProperty.run(id, onDeleted),
+      onDelete: () => deleteProperty.run(id, onDeleted),
     });
   }
 
@@ -45,7 +45,10 @@ export function PropertyActions({
     <RecordActions
       title={name}
       edit={{ label: t('properties.edit'), onPress: () => router.push(`/properties/${id}/edit`) }}
-      actions={[{ ...(soldOn ? unsell : sell), icon: 'pricetag-outline' }]}
+      actions={[
+        { ...sell, icon: 'pricetag-outline' },
+        soldOn !== null && { ...unsell, icon: 'arrow-undo-outline' },
+      ]}
       remove={{ label: t('properties.delete'), onPress: confirmDelete }}
     />
   );

@@ -6,7 +6,7 @@ import type { TenantInput } from '@/lib/db/tenant-writes';
 import { type Day, earlier, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import type { MinorUnits } from '@/lib/rules/money';
 import { dueDate } from '@/lib/rules/rent-status';
-import { monthsOwed } from '@/lib/rules/tenancy';
+import { lastDayOf, monthsOwed } from '@/lib/rules/tenancy';
 
 /** Lets a portfolio be loaded before onboarding. */
 export function ensureSettings(db: Database) {
@@ -27,7 +27,10 @@ export function addTenantWithHistory(
     .values({
       ...input,
       enteredOn: input.enteredOn ?? input.leaseStart,
-      nextBillingMonth: shiftMonth(monthOf(today), 1),
+      nextBillingMonth: shiftMonth(
+        monthOf(earlier(lastDayOf({ leaseEnd: null, ...input }) ?? today, today)),
+        1,
+      ),
     })
     .returning()
     .get();

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import { currencyDigits } from '@/lib/rules/currencies';
 import { Refusal } from '@/lib/rules/refusal';
@@ -39,20 +39,24 @@ export const AMOUNT_COLUMNS = [
 /** Keeps every face value and converts nothing: 1,200.00 dollars become 1,200 yen. */
 export function changeCurrency(db: Database, currency: string) {
   db.transaction((tx) => {
-    const oldUnit = 10 ** currencyDigits(mustExist(getSettings(tx)).currency);
-    const newUnit = 10 ** currencyDigits(currency);
+    const extraDigits =
+      currencyDigits(currency) - currencyDigits(mustExist(getSettings(tx)).currency);
+    const factor = 10 ** Math.abs(extraDigits);
 
-    for (const column of oldUnit === newUnit ? [] : AMOUNT_COLUMNS) {
-      const wouldRound =
-        newUnit < oldUnit &&
-        countRows(tx, column.table, sql`${column} % ${oldUnit / newUnit} <> 0`) > 0;
+    if (extraDigits > 0) rescaleAmounts(tx, sql`* ${factor}`);
+    if (extraDigits < 0) {
+      const wouldRound = AMOUNT_COLUMNS.some(
+        (column) => countRows(tx, column.table, sql`${column} % ${factor} <> 0`) > 0,
+      );
       if (wouldRound) throw new Refusal('settings.wouldRound', { currency });
-      const rescaled =
-        newUnit < oldUnit
-          ? sql`${column} / ${oldUnit / newUnit}`
-          : sql`${column} * ${newUnit / oldUnit}`;
-      tx.run(sql`update ${column.table} set ${sql.identifier(column.name)} = ${rescaled}`);
+      rescaleAmounts(tx, sql`/ ${factor}`);
     }
     tx.update(settings).set({ currency }).run();
   });
+}
+
+function rescaleAmounts(tx: Database, operation: SQL) {
+  for (const column of AMOUNT_COLUMNS) {
+    tx.run(sql`update ${column.table} set ${sql.identifier(column.name)} = ${column} ${operation}`);
+  }
 }

@@ -10,7 +10,7 @@ import {
 } from '@/lib/rules/calendar';
 import type { MinorUnits } from '@/lib/rules/money';
 import { dueDate } from '@/lib/rules/rent-status';
-import { finalMonth } from '@/lib/rules/tenancy';
+import { lastMonthOf } from '@/lib/rules/tenancy';
 
 import { type Database, mustExist } from './database';
 import { lastMethod } from './payment-suggestions';
@@ -26,7 +26,7 @@ export function listMissingMonths(db: Database, tenant: Tenant) {
     .from(payments)
     .where(and(eq(payments.tenantId, tenant.id), lt(payments.periodMonth, enteredIn)))
     .all();
-  const last = earlier(shiftMonth(enteredIn, -1), finalMonth(tenant) ?? enteredIn);
+  const last = earlier(shiftMonth(enteredIn, -1), lastMonthOf(tenant) ?? enteredIn);
   return {
     months: listMonths(monthOf(tenant.leaseStart), last).filter(
       (month) => !existing.some((row) => row.month === month),

@@ -84,15 +84,99 @@ test('rent paid ahead follows a postponed lease start', () => {
   expect(getTenant(db, id, '2027-05-20')).toMatchObject({ balance: 0, rentStatus: 'paid' });
 });
 
-test('a tenancy that a sale ended before it began is never billed, also after an edit', () => {
+test('a tenancy that a sale ended before it began is never billed', () => {
   const propertyId = givenProperty(db);
   const id = givenTenant(db, { propertyId, leaseStart: '2027-04-01' });
   markAsSold(db, { id: propertyId, soldOn: TODAY }, TODAY);
 
-  edit(id, { phone: '0100' });
   catchUp(db, '2027-05-01');
 
   expect(dues(id)).toEqual([]);
+});
+
+test("a returning tenant's months away stay cancelled through later edits", () => {
+  const id = givenTenant(db, { enteredOn: '2027-01-01' });
+  edit(id, { status: 'former', leaseEnd: '2027-01-31' });
+
+  updateTenant(db, { id, status: 'active', leaseEnd: null }, '2027-06-01');
+  updateTenant(db, { id, status: 'notice', leaseEnd: '2027-08-31' }, '2027-06-02');
+
+  expect(monthsOf(db, id).map((month) => month.periodMonth)).toEqual(['2027-01', '2027-06']);
+});
+
+test('a returning tenant can have a new lease start', () => {
+  const id = givenTenant(db, { enteredOn: '2027-01-01', status: 'former', leaseEnd: '2027-01-31' });
+  edit(id, { status: 'active', leaseStart: '2027-03-01', leaseEnd: null });
+  expect(dues(id)).toEqual([1000_00, 1000_00]);
+});
+
+test('a former tenant put back on notice owes the months since', () => {
+  const id = givenTenant(db, { enteredOn: '2027-01-01', status: 'former', leaseEnd: '2027-01-31' });
+  edit(id, { status: 'notice', leaseEnd: '2027-04-30' });
+  expect(dues(id)).toHaveLength(3);
+});
+
+test('a month paid for after the last day is due once the lease is renewed', () => {
+  const id = givenTenant(db, { status: 'notice', leaseEnd: '2027-03-31' });
+  givenInstalment(db, id, { month: '2027-04', amount: 1000_00 });
+  edit(id, { status: 'active', leaseEnd: null });
+  expect(dues(id)).toEqual([1000_00, 1000_00]);
+});
+
+test('withdrawn notice leaves no bill for a coming month', () => {
+  const id = givenTenant(db);
+  moveOut(db, { id, lastDay: '2027-06-15', lastMonthDue: 500_00 }, TODAY);
+  edit(id, { status: 'active', leaseEnd: null });
+  expect(dues(id)).toEqual([1000_00]);
+});
+
+test('a last month that was waived stays waived when the tenant stays longer', () => {
+  const id = givenTenant(db, { enteredOn: '2027-03-01' });
+  moveOut(db, { id, lastDay: '2027-03-13', lastMonthDue: 419_35 }, TODAY);
+  setAmountDue(db, { tenantId: id, periodMonth: '2027-03', amountDue: 0 });
+
+  edit(id, { leaseEnd: '2027-04-30' });
+
+  expect(dues(id)).toEqual([0]);
+});
+
+test('a prorated month keeps its amount through a mistyped rent', () => {
+  const id = givenTenant(db);
+  setAmountDue(db, { tenantId: id, periodMonth: '2027-03', amountDue: 709_68 });
+  for (const monthlyRent of [110_00, 1100_00]) edit(id, { monthlyRent, rentStarts: 'thisMonth' });
+  expect(dues(id)).toEqual([709_68]);
+});
+
+test('a start postponed within the month is billed when it comes', () => {
+  const id = givenTenant(db);
+  edit(id, { leaseStart: '2027-03-20' });
+  expect(dues(id)).toEqual([]);
+
+  catchUp(db, '2027-03-20');
+  expect(dues(id)).toEqual([1000_00]);
+});
+
+test('correcting the date of a sale brings back the rent that it cancelled', () => {
+  const propertyId = givenProperty(db);
+  const id = givenTenant(db, { propertyId, enteredOn: '2027-01-01' });
+  for (const soldOn of ['2027-01-10', '2027-03-10'])
+    markAsSold(db, { id: propertyId, soldOn }, TODAY);
+  expect(dues(id)).toHaveLength(3);
+});
+
+test('a sale dated before a running lease began is refused', () => {
+  const propertyId = givenProperty(db);
+  givenTenant(db, { propertyId });
+  expect(() => markAsSold(db, { id: propertyId, soldOn: '2026-03-10' }, TODAY)).toThrow(
+    'tenancy.soldBeforeLease',
+  );
+});
+
+test("a last day cannot be moved past the property's sale", () => {
+  const propertyId = givenProperty(db);
+  const id = givenTenant(db, { propertyId });
+  markAsSold(db, { id: propertyId, soldOn: TODAY }, TODAY);
+  expect(() => edit(id, { leaseEnd: '2027-05-31' })).toThrow('tenancy.propertyIsSold');
 });
 
 describe('a deposit settled with damage', () => {

@@ -1,48 +1,59 @@
-import { and, eq, gt, gte, inArray, isNotNull, isNull, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, isNotNull, isNull, lt, not, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { type Day, earlier, later, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
+import { type Day, earlier, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import { Refusal } from '@/lib/rules/refusal';
-import { finalMonth, isMovingBackIn, monthsChanged } from '@/lib/rules/tenancy';
+import { isMovingBackIn, lastMonthOf, monthsOwed } from '@/lib/rules/tenancy';
 
 import { countRows, type Database } from './database';
-import { billMonths, uncancelledDue } from './monthly-rent';
+import { billMonths, catchUpRent, uncancelledDue } from './monthly-rent';
+import { hasInstalments } from './payments';
 import { payments, type Tenant, tenants } from './schema';
+
+const OPEN_ENDED = '9999-12';
 
 const month = payments.periodMonth;
 
 const monthsOf = (tenant: Tenant, ...conditions: (SQL | undefined)[]) =>
   and(eq(payments.tenantId, tenant.id), ...conditions);
 
+/** The months from lease start to the last day, if there is one. */
+function coveredBy(tenant: Tenant) {
+  return between(month, monthOf(tenant.leaseStart), lastMonthOf(tenant) ?? OPEN_ENDED);
+}
+
 /** Makes a caught-up tenant's months follow a change of lease dates or status. */
 export function rebillTenant(tx: Database, before: Tenant, after: Tenant, today: Day) {
-  const [oldStart, newStart] = [monthOf(before.leaseStart), monthOf(after.leaseStart)];
-  const [oldLast, newLast] = [finalMonth(before), finalMonth(after)];
-  if (before.leaseStart === after.leaseStart && oldLast === newLast) return;
+  const lastMonth = lastMonthOf(before);
+  if (before.leaseStart === after.leaseStart && lastMonth === lastMonthOf(after)) return;
+
+  // A new stay leaves the months of the old one, and those between, as they are.
+  const isNewStay = isMovingBackIn(before, after);
+  const affected = monthsOf(after, isNewStay ? gte(month, monthOf(today)) : undefined);
+  const leaving = and(affected, coveredBy(before), not(coveredBy(after)));
 
   // Most often this is a renewal's dates typed over the old ones, which would cancel all rent so far.
-  const billedBeforeStart = monthsOf(
-    after,
-    gte(month, oldStart),
-    lt(month, earlier(newStart, monthOf(today))),
-    isNull(payments.cancelledDue),
-  );
-  if (countRows(tx, payments, billedBeforeStart) > 0)
+  const beforeNewStart = lt(month, monthOf(earlier(after.leaseStart, today)));
+  if (countRows(tx, payments, and(leaving, beforeNewStart, isNull(payments.cancelledDue))) > 0) {
     throw new Refusal('tenancy.startAfterBilling');
+  }
 
-  const from = isMovingBackIn(before, after) ? later(newStart, monthOf(today)) : newStart;
-  if (oldLast && oldLast !== newLast && oldLast >= from) undoMoveOutProration(tx, after, oldLast);
-  restoreMonths(tx, monthsOf(after, gte(month, from), newLast ? lte(month, newLast) : undefined));
+  if (lastMonth && lastMonth !== lastMonthOf(after)) {
+    undoMoveOutProration(tx, and(affected, eq(month, lastMonth)));
+  }
+  restoreMonths(tx, and(affected, coveredBy(after), not(coveredBy(before))));
+  cancelMonths(tx, leaving);
+  forgetUntouchedMonthsAhead(tx, after, today);
 
-  const { added, dropped } = monthsChanged(before, after, after.enteredOn, today);
+  if (isNewStay || after.leaseStart > today) resumeBillingIn(tx, after, monthOf(today));
+  const beforeOldStart = monthsOwed(after, monthOf(after.enteredOn), today).filter(
+    (each) => each < monthOf(before.leaseStart),
+  );
   billMonths(
     tx,
-    added.map((each) => ({ tenant: after, month: each })),
+    beforeOldStart.map((each) => ({ tenant: after, month: each })),
   );
-  cancelMonths(tx, monthsOf(after, inArray(month, dropped)));
-  cancelMonths(tx, monthsOf(after, gte(month, oldStart), lt(month, newStart)));
-  if (newLast && newLast !== oldLast) cancelMonths(tx, monthsOf(after, gt(month, newLast)));
-  resumeBillingIn(tx, after, shiftMonth(monthOf(today), after.leaseStart <= today ? 1 : 0));
+  catchUpRent(tx, today, after.id);
 }
 
 /** For a tenancy that ended before it began: nothing is due, now or when its start arrives. */
@@ -57,6 +68,7 @@ export function repriceMonths(tx: Database, tenant: Tenant, from: Month) {
   const { monthlyRent } = tenant;
   const repriced = (due: SQLiteColumn) =>
     sql`iif(${due} < ${payments.monthlyRent}, ${due}, ${due} - ${payments.monthlyRent} + ${monthlyRent})`;
+  const isAtFullRent = sql`coalesce(${payments.dueBeforeMoveOut}, ${uncancelledDue}) >= ${payments.monthlyRent}`;
   tx.update(payments)
     .set({
       monthlyRent,
@@ -64,7 +76,7 @@ export function repriceMonths(tx: Database, tenant: Tenant, from: Month) {
       cancelledDue: repriced(payments.cancelledDue),
       dueBeforeMoveOut: repriced(payments.dueBeforeMoveOut),
     })
-    .where(monthsOf(tenant, gte(month, from)))
+    .where(monthsOf(tenant, gte(month, from), isAtFullRent))
     .run();
 }
 
@@ -80,10 +92,26 @@ function restoreMonths(tx: Database, months: SQL | undefined) {
     .run();
 }
 
-function undoMoveOutProration(tx: Database, tenant: Tenant, lastMonth: Month) {
+function undoMoveOutProration(tx: Database, months: SQL | undefined) {
   tx.update(payments)
     .set({ amountDue: payments.dueBeforeMoveOut, dueBeforeMoveOut: null })
-    .where(monthsOf(tenant, eq(month, lastMonth), isNotNull(payments.dueBeforeMoveOut)))
+    .where(and(months, isNotNull(payments.dueBeforeMoveOut)))
+    .run();
+}
+
+/** A month not owed yet, with nothing of the landlord's in it, is billed when it comes. */
+function forgetUntouchedMonthsAhead(tx: Database, tenant: Tenant, today: Day) {
+  const isAhead = (tenant.leaseStart > today ? gte : gt)(month, monthOf(today));
+  tx.delete(payments)
+    .where(
+      monthsOf(
+        tenant,
+        isAhead,
+        eq(payments.amountDue, payments.monthlyRent),
+        isNull(payments.note),
+        not(hasInstalments),
+      ),
+    )
     .run();
 }
 

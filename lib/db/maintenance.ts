@@ -1,6 +1,7 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 
 import { type Day, later } from '@/lib/rules/calendar';
+import { unrecordedCost } from '@/lib/rules/maintenance';
 import { Refusal } from '@/lib/rules/refusal';
 
 import { countRows, type Database, eqIfSet, mustExist, type PageFilter, saveRow } from './database';
@@ -89,8 +90,10 @@ export function setMaintenanceStatus(
 /** Does nothing for a cost already recorded, so that it reaches the tax summary once. */
 export function recordMaintenanceCost(db: Database, id: string, today: Day) {
   db.transaction((tx) => {
-    const { expenseId, cost, propertyId, title, closedOn } = mustExist(getMaintenance(tx, id));
-    if (expenseId || !cost) return;
+    const request = mustExist(getMaintenance(tx, id));
+    const cost = unrecordedCost(request);
+    if (cost === null) return;
+    const { propertyId, title, closedOn } = request;
     const expense = {
       propertyId,
       amount: cost,

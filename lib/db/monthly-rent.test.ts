@@ -53,14 +53,16 @@ test('a tenant on notice is billed through the month their lease ends', () => {
   expect(billedMonths(id)).toEqual(['2027-01', '2027-02']);
 });
 
-test('a deleted past month stays deleted, also after the tenant is edited', () => {
+test('a deleted past month stays deleted, also when a wrong last day is corrected', () => {
   const id = givenTenant(db, { enteredOn: '2027-01-01' });
   catchUp(db, '2027-02-01');
 
-  deletePayment(db, monthsOf(db, id)[0].id, '2027-02-01');
-  updateTenant(db, { id, fullName: 'Ava B. Sample' }, '2027-03-01');
+  deletePayment(db, monthsOf(db, id)[1].id, '2027-03-01');
+  for (const leaseEnd of ['2027-01-31', '2027-03-01']) {
+    updateTenant(db, { id, status: 'former', leaseEnd }, '2027-03-01');
+  }
 
-  expect(billedMonths(id)).toEqual(['2027-02', '2027-03']);
+  expect(billedMonths(id)).toEqual(['2027-01', '2027-03']);
 });
 
 test('deleting this month leaves its rent due afresh', () => {

@@ -1,6 +1,6 @@
 import { and, eq, exists, getTableColumns, isNull, lte, not, or, sql } from 'drizzle-orm';
 
-import { type Day, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
+import { type Day, type Month, monthOf } from '@/lib/rules/calendar';
 import { monthsOwed } from '@/lib/rules/tenancy';
 
 import { type Database, eqIfSet } from './database';
@@ -34,10 +34,9 @@ export function catchUpRent(tx: Database, today: Day, tenantId?: string) {
       monthsOwed(tenant, tenant.nextBillingMonth, today).map((month) => ({ tenant, month })),
     ),
   );
-  tx.update(tenants)
-    .set({ nextBillingMonth: shiftMonth(monthOf(today), 1) })
-    .where(isBehind)
-    .run();
+  const lastDayBilled = sql`iif(${tenants.status} = 'active', ${today}, min(${tenants.leaseEnd}, ${today}))`;
+  const monthAfterLastBilled = sql`strftime('%Y-%m', ${lastDayBilled}, 'start of month', '+1 month')`;
+  tx.update(tenants).set({ nextBillingMonth: monthAfterLastBilled }).where(isBehind).run();
   // Without credit there is no money for a new month to take.
   for (const { id } of behind.filter(({ hasCredit }) => hasCredit)) settleTenant(tx, id);
 }

@@ -2,7 +2,7 @@ import { and, desc, eq, gte, type SQL } from 'drizzle-orm';
 
 import { type Day, later, type Month, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import { amountOwed } from '@/lib/rules/rent-status';
-import { finalMonth } from '@/lib/rules/tenancy';
+import { isAfterTenancy, lastMonthOf } from '@/lib/rules/tenancy';
 
 import type { Database } from './database';
 import { findMonth, isUnpaid, orderEntered } from './payments';
@@ -16,9 +16,8 @@ export function suggestPayment(db: Database, { tenantId, month }: SuggestionRequ
   if (!tenant) return null;
 
   const periodMonth = month ?? nextMonthToPay(db, tenant, today);
-  const isAfterTenancy = periodMonth > (finalMonth(tenant) ?? periodMonth);
   const payment = findMonth(db, { tenantId, periodMonth }) ?? {
-    amountDue: isAfterTenancy ? 0 : tenant.monthlyRent,
+    amountDue: isAfterTenancy(tenant, periodMonth) ? 0 : tenant.monthlyRent,
     amountPaid: 0,
   };
 
@@ -36,7 +35,7 @@ export function getRentOfMonth(db: Database, tenant: Tenant, periodMonth: Month)
   const row = findMonth(db, { tenantId: tenant.id, periodMonth });
   return {
     /** False for a month from before the tenant was entered that was never added. */
-    isBilled: row !== undefined || periodMonth >= monthOf(tenant.enteredOn),
+    isInBooks: row !== undefined || periodMonth >= monthOf(tenant.enteredOn),
     amountDue: row?.cancelledDue ?? row?.amountDue ?? tenant.monthlyRent,
     amountPaid: row?.amountPaid ?? 0,
   };
@@ -58,7 +57,7 @@ function nextMonthToPay(db: Database, tenant: Tenant, today: Day): Month {
   let month = monthOf(later(today, tenant.leaseStart));
   const paidAhead = monthsWhere(gte(payments.periodMonth, month));
   while (paidAhead.includes(month)) month = shiftMonth(month, 1);
-  const lastMonth = finalMonth(tenant);
+  const lastMonth = lastMonthOf(tenant);
   return lastMonth && lastMonth < month ? lastMonth : month;
 }
 

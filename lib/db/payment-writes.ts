@@ -1,13 +1,14 @@
 import { eq, inArray } from 'drizzle-orm';
 
-import { type Day, monthOf } from '@/lib/rules/calendar';
-import { monthsOwed } from '@/lib/rules/tenancy';
-import { joinFacts } from '@/lib/rules/text';
+import type { Day } from '@/lib/rules/calendar';
+import type { MinorUnits } from '@/lib/rules/money';
+import { withRemark } from '@/lib/rules/month-notes';
+import { isAfterTenancy, isOwedAfresh } from '@/lib/rules/tenancy';
 
 import { type Database, mustExist, saveRow } from './database';
 import { billMonths } from './monthly-rent';
 import { findMonth } from './payments';
-import { type Instalment, instalments, type Payment, payments } from './schema';
+import { type Instalment, instalments, type Payment, payments, type Tenant } from './schema';
 import { settleTenant } from './settlement';
 import { forgetDeletedTenant, requireTenant } from './tenant-writes';
 
@@ -17,31 +18,37 @@ type MonthInput = Pick<Payment, 'tenantId' | 'periodMonth' | 'amountDue'> & {
   note?: string | null;
 };
 
-export type PaymentChanges = Pick<Payment, 'id' | 'amountDue' | 'note'> & {
+type PaymentChanges = Pick<Payment, 'id' | 'amountDue' | 'note'> & {
   instalments: (InstalmentInput & { id: string })[];
   removedIds: string[];
 };
 
-/** An amount that the landlord sets outranks one remembered from before a move-out. */
-const dueByHand = (amountDue: number) => ({
-  amountDue,
-  cancelledDue: amountDue > 0 ? null : undefined,
-});
+/** A new amount from the landlord outranks any that a move-out had put aside. */
+const dueByHand = (before: Payment, amountDue: MinorUnits) =>
+  amountDue === before.amountDue ? {} : { amountDue, cancelledDue: null, dueBeforeMoveOut: null };
 
-/** Enters the month if it has no row yet. A note is added to any that it has. */
-function saveMonth(tx: Database, { tenantId, periodMonth, amountDue, note }: MonthInput) {
-  const { propertyId, monthlyRent } = requireTenant(tx, tenantId);
-  const before = findMonth(tx, { tenantId, periodMonth });
-  const id = saveRow(tx, payments, {
-    id: before?.id,
+function newMonth(tenant: Tenant, { periodMonth, amountDue }: MonthInput) {
+  const { id: tenantId, propertyId, monthlyRent } = tenant;
+  // Money for a month after the last day is credit, until the tenant stays on and owes that month.
+  const isCancelled = amountDue === 0 && isAfterTenancy(tenant, periodMonth);
+  return {
     tenantId,
     propertyId,
     periodMonth,
-    monthlyRent: before?.monthlyRent ?? monthlyRent,
-    ...dueByHand(amountDue),
-    note: joinFacts(before?.note, note) || null,
-  });
-  return { paymentId: id, propertyId };
+    monthlyRent,
+    amountDue,
+    cancelledDue: isCancelled ? monthlyRent : null,
+  };
+}
+
+/** Enters the month if it has no row yet. A note is added to any that it has. */
+function saveMonth(tx: Database, input: MonthInput) {
+  const before = findMonth(tx, input);
+  const month = before
+    ? { ...before, ...dueByHand(before, input.amountDue) }
+    : newMonth(requireTenant(tx, input.tenantId), input);
+  const paymentId = saveRow(tx, payments, { ...month, note: withRemark(before?.note, input.note) });
+  return { paymentId, propertyId: month.propertyId };
 }
 
 export function setAmountDue(db: Database, month: MonthInput) {
@@ -73,19 +80,13 @@ export function updatePayment(
   { id, amountDue, note, instalments: kept, removedIds }: PaymentChanges,
 ) {
   db.transaction((tx) => {
-    const { tenantId } = mustExist(
-      tx
-        .update(payments)
-        .set({ ...dueByHand(amountDue), note })
-        .where(eq(payments.id, id))
-        .returning()
-        .get(),
-    );
+    const before = mustExist(tx.select().from(payments).where(eq(payments.id, id)).get());
+    saveRow(tx, payments, { ...before, ...dueByHand(before, amountDue), note });
     tx.delete(instalments).where(inArray(instalments.id, removedIds)).run();
     for (const { id: instalmentId, ...changes } of kept) {
       tx.update(instalments).set(changes).where(eq(instalments.id, instalmentId)).run();
     }
-    settleTenant(tx, tenantId);
+    settleTenant(tx, before.tenantId);
   });
 }
 
@@ -95,9 +96,7 @@ export function deletePayment(db: Database, id: string, today: Day) {
     const deleted = mustExist(tx.delete(payments).where(eq(payments.id, id)).returning().get());
     const tenant = { ...requireTenant(tx, deleted.tenantId), monthlyRent: deleted.monthlyRent };
     const month = deleted.periodMonth;
-    const isStillOwed =
-      tenant.status !== 'former' && monthsOwed(tenant, monthOf(today), today).includes(month);
-    if (isStillOwed) billMonths(tx, [{ tenant, month }]);
+    if (isOwedAfresh(tenant, month, today)) billMonths(tx, [{ tenant, month }]);
     settleTenant(tx, tenant.id);
     forgetDeletedTenant(tx, tenant.id);
   });

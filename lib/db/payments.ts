@@ -11,11 +11,10 @@ export const isUnpaid = lt(payments.amountPaid, payments.amountDue);
 /** Months that are exactly paid add nothing to a balance, and an index leaves them out. */
 export const isUnbalanced = ne(payments.amountPaid, payments.amountDue);
 
-/** A cancelled month with no money in it is kept only in case the lease covers it again. */
-export const isListed = or(
-  isNull(payments.cancelledDue),
-  sql`exists (select 1 from ${instalments} where ${eq(instalments.paymentId, payments.id)})`,
-);
+export const hasInstalments = sql`exists (select 1 from ${instalments} where ${eq(instalments.paymentId, payments.id)})`;
+
+/** All but the empty cancelled months, which are kept only in case the lease covers them again. */
+export const isVisible = or(isNull(payments.cancelledDue), hasInstalments);
 
 /** The one way to read payments: each with its names, due date and today's status. */
 export function selectPayments(
@@ -41,7 +40,7 @@ export function selectPayments(
     .from(payments)
     .innerJoin(tenants, eq(tenants.id, payments.tenantId))
     .innerJoin(properties, eq(properties.id, payments.propertyId))
-    .where(and(where, isListed))
+    .where(and(where, isVisible))
     .orderBy(...orderBy)
     .limit(limit)
     .all()
@@ -78,7 +77,7 @@ export function getPaymentHistory(
 ) {
   const where = and(eqIfSet(payments.tenantId, tenantId), eqIfSet(payments.propertyId, propertyId));
   return {
-    count: countRows(db, payments, and(where, isListed)),
+    count: countRows(db, payments, and(where, isVisible)),
     rows: selectPayments(db, where, today, {
       orderBy: [desc(isUnpaid), desc(payments.periodMonth)],
       limit,

@@ -3,7 +3,7 @@ import { and, count, eq, exists, getTableColumns, isNotNull } from 'drizzle-orm'
 import { type Day, monthOf } from '@/lib/rules/calendar';
 import { Refusal } from '@/lib/rules/refusal';
 
-import { alphabetical, countRows, type Database, saveRow, total } from './database';
+import { alphabetical, type Database, saveRow, total } from './database';
 import { rentCollected, rentDue } from './rent-totals';
 import { payments, properties, tenants } from './schema';
 import { isOccupying } from './tenants';
@@ -85,10 +85,10 @@ export function countProperties(db: Database, today: Day) {
   return { all, owned: all - sold, occupied };
 }
 
-export function refuseIfSold(db: Database, id: string) {
-  const isSold =
-    countRows(db, properties, and(eq(properties.id, id), isNotNull(properties.soldOn))) > 0;
-  if (isSold) throw new Refusal('tenancy.propertyIsSold');
+/** Refuses what would run past the property's sale. With no last day, it would. */
+export function refuseIfSold(db: Database, id: string, lastDay: Day | null = null) {
+  const soldOn = db.select().from(properties).where(eq(properties.id, id)).get()?.soldOn;
+  if (soldOn && (lastDay === null || lastDay > soldOn)) throw new Refusal('tenancy.propertyIsSold');
 }
 
 export type PropertyInput = typeof properties.$inferInsert;

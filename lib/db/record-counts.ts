@@ -2,7 +2,7 @@ import { and, isNull, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { countRows, type Database, eqIfSet } from './database';
-import { isListed } from './payments';
+import { isVisible } from './payments';
 import {
   applicants,
   documents,
@@ -22,7 +22,7 @@ export function countRecords(db: Database, propertyId?: string) {
   return [
     { kind: 'properties', count: propertyId ? 0 : countRows(db, properties) },
     { kind: 'tenants', count: countIn(tenants, isNull(tenants.deletedOn)) },
-    { kind: 'payments', count: countIn(payments, isListed) },
+    { kind: 'payments', count: countIn(payments, isVisible) },
     { kind: 'expenses', count: countIn(expenses) },
     { kind: 'documents', count: countIn(documents) },
     { kind: 'inspections', count: countIn(inspections) },

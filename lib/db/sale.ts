@@ -1,10 +1,12 @@
-import { and, eq, gt, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, or } from 'drizzle-orm';
 
 import type { Day } from '@/lib/rules/calendar';
+import { Refusal } from '@/lib/rules/refusal';
 
 import { countRows, type Database } from './database';
 import { expenseRepeats, expenses, properties, tenants } from './schema';
 import { endTenancy } from './tenant-writes';
+import { isCurrent } from './tenants';
 
 export type Sale = { id: string; soldOn: Day };
 
@@ -23,8 +25,25 @@ export const countRepeatsAfter = (db: Database, sale: Sale) =>
 /** Ends the property's tenancies and repeats. Its history stays, for tax. */
 export function markAsSold(db: Database, { id, soldOn }: Sale, today: Day) {
   db.transaction((tx) => {
-    for (const tenant of tx.select().from(tenants).where(eq(tenants.propertyId, id)).all()) {
-      endTenancy(tx, tenant, soldOn, today);
+    const previous = tx.select().from(properties).where(eq(properties.id, id)).get()?.soldOn;
+    markAsNotSold(tx, id);
+    // A former tenancy whose deposit is settled is closed.
+    const tenancies = tx
+      .select()
+      .from(tenants)
+      .where(and(eq(tenants.propertyId, id), or(isCurrent, isNull(tenants.depositSettledOn))))
+      .all();
+    for (const tenant of tenancies) {
+      if (soldOn < tenant.leaseStart && tenant.leaseStart <= today && tenant.status !== 'former') {
+        throw new Refusal('tenancy.soldBeforeLease', { name: tenant.fullName });
+      }
+      // When the date is corrected, the tenancies that it ended move with it.
+      endTenancy(
+        tx,
+        previous && tenant.leaseEnd === previous ? { ...tenant, leaseEnd: soldOn } : tenant,
+        soldOn,
+        today,
+      );
     }
     tx.delete(expenses).where(repeatedAfter({ id, soldOn })).run();
     tx.delete(expenseRepeats).where(eq(expenseRepeats.propertyId, id)).run();

@@ -3,9 +3,9 @@ import { and, eq, gt } from 'drizzle-orm';
 import { t } from '@/lib/i18n';
 import { type Day, monthOf } from '@/lib/rules/calendar';
 import type { MinorUnits } from '@/lib/rules/money';
+import { withoutRemark } from '@/lib/rules/month-notes';
 import { amountsToSettle } from '@/lib/rules/settling-up';
-import { finalMonth, type Tenancy } from '@/lib/rules/tenancy';
-import { withoutFact } from '@/lib/rules/text';
+import { lastMonthOf, type Tenancy } from '@/lib/rules/tenancy';
 
 import { type Database, mustExist } from './database';
 import { recordPayment, setAmountDue } from './payment-writes';
@@ -61,7 +61,7 @@ function settleDeposit(
   { keptForArrears, keptForDamage, paidOn }: Settling,
 ) {
   const kept = keptForArrears + keptForDamage;
-  const lastMonth = lastMonthOf(tenant, paidOn);
+  const lastMonth = monthOfDamage(tenant, paidOn);
   const amountDue = (findMonth(tx, lastMonth)?.amountDue ?? 0) + keptForDamage;
   if (keptForDamage > 0)
     setAmountDue(tx, { ...lastMonth, amountDue, note: t('tenancy.damageNote') });
@@ -88,14 +88,14 @@ function settleDeposit(
 export function undoDepositSettlement(db: Database, id: string, today: Day) {
   db.transaction((tx) => {
     const { depositInstalmentId, depositDamage, ...tenant } = requireTenant(tx, id);
-    const lastMonth = findMonth(tx, lastMonthOf(tenant, today));
+    const lastMonth = findMonth(tx, monthOfDamage(tenant, today));
     if (depositInstalmentId)
       tx.delete(instalments).where(eq(instalments.id, depositInstalmentId)).run();
     if (depositDamage && lastMonth) {
       tx.update(payments)
         .set({
           amountDue: Math.max(lastMonth.amountDue - depositDamage, 0),
-          note: withoutFact(lastMonth.note, t('tenancy.damageNote')),
+          note: withoutRemark(lastMonth.note, t('tenancy.damageNote')),
         })
         .where(eq(payments.id, lastMonth.id))
         .run();
@@ -105,7 +105,7 @@ export function undoDepositSettlement(db: Database, id: string, today: Day) {
   });
 }
 
-const lastMonthOf = (tenant: Tenancy & { id: string }, day: Day) => ({
+const monthOfDamage = (tenant: Tenancy & { id: string }, day: Day) => ({
   tenantId: tenant.id,
-  periodMonth: finalMonth(tenant) ?? monthOf(day),
+  periodMonth: lastMonthOf(tenant) ?? monthOf(day),
 });

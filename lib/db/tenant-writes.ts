@@ -2,19 +2,19 @@ import { and, eq, isNotNull, notExists } from 'drizzle-orm';
 
 import { type Day, earlier, later, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import { Refusal } from '@/lib/rules/refusal';
-import { finalMonth, isMovingBackIn, lastDay, type RentStart } from '@/lib/rules/tenancy';
+import { isMovingBackIn, lastDayOf, lastMonthOf, type RentStart } from '@/lib/rules/tenancy';
 
 import { type Database, mustExist } from './database';
 import { cancelAllMonths, rebillTenant, repriceMonths } from './lease-changes';
 import { catchUpRent } from './monthly-rent';
-import { isListed } from './payments';
+import { isVisible } from './payments';
 import { refuseIfSold } from './properties';
 import { applicants, communicationNotes, payments, type Tenant, tenants } from './schema';
 import { settleTenant } from './settlement';
 
 export type TenantInput = Omit<typeof tenants.$inferInsert, 'enteredOn' | 'nextBillingMonth'>;
 
-export type TenantChanges = { id: string; rentStarts?: RentStart } & Partial<
+type TenantChanges = { id: string; rentStarts?: RentStart } & Partial<
   Omit<TenantInput, 'propertyId'>
 >;
 
@@ -30,7 +30,7 @@ export const requireTenant = (tx: Database, id: string): Tenant =>
 
 export function addTenant(db: Database, input: TenantInput, today: Day) {
   return db.transaction((tx) => {
-    if (input.status !== 'former') refuseIfSold(tx, input.propertyId);
+    refuseIfSold(tx, input.propertyId, lastDayOf({ leaseEnd: null, ...input }));
     const { id } = tx
       .insert(tenants)
       .values({ ...input, enteredOn: today, nextBillingMonth: monthOf(today) })
@@ -52,10 +52,11 @@ export function updateTenant(
     const before = requireTenant(tx, id);
     const after = tx.update(tenants).set(changes).where(eq(tenants.id, id)).returning().get();
 
+    if (lastDayOf(after) !== lastDayOf(before))
+      refuseIfSold(tx, after.propertyId, lastDayOf(after));
     if (isMovingBackIn(before, after)) {
-      refuseIfSold(tx, after.propertyId);
       if (before.depositSettledOn) startNewDeposit(tx, before, after);
-    } else if (before.depositDamage && finalMonth(before) !== finalMonth(after)) {
+    } else if (before.depositDamage && lastMonthOf(before) !== lastMonthOf(after)) {
       // The damage is part of the last month's amount due, and would be cancelled with it.
       throw new Refusal('tenancy.undoDepositFirst');
     }
@@ -79,7 +80,7 @@ function startNewDeposit(tx: Database, before: Tenant, after: Tenant) {
 
 /** Ends the tenancy on the day, unless it has ended sooner. */
 export function endTenancy(tx: Database, tenant: Tenant, day: Day, today: Day) {
-  const leaseEnd = later(tenant.leaseStart, earlier(lastDay(tenant) ?? day, day));
+  const leaseEnd = later(tenant.leaseStart, earlier(lastDayOf(tenant) ?? day, day));
   updateTenant(tx, { id: tenant.id, status: 'former', leaseEnd }, today);
   const neverBegan = day < tenant.leaseStart;
   if (neverBegan) {
@@ -107,7 +108,7 @@ export function forgetDeletedTenant(tx: Database, id: string) {
   const theirPayments = tx
     .select()
     .from(payments)
-    .where(and(eq(payments.tenantId, id), isListed));
+    .where(and(eq(payments.tenantId, id), isVisible));
   tx.delete(tenants)
     .where(and(eq(tenants.id, id), isNotNull(tenants.deletedOn), notExists(theirPayments)))
     .run();

@@ -1,13 +1,13 @@
 import { compareDays, countDays, type DayRange, earlier, later } from './calendar';
 import { type MinorUnits, sumOf } from './money';
-import { lastDay, type Tenancy } from './tenancy';
+import { lastDayOf, type Tenancy } from './tenancy';
 
 /** The days of the window that any tenancy covers, each counted once. */
 export function occupiedDays(tenancies: Tenancy[], window: DayRange) {
   const spans = tenancies
     .map((tenancy) => ({
       from: later(tenancy.leaseStart, window.from),
-      to: earlier(lastDay(tenancy) ?? window.to, window.to),
+      to: earlier(lastDayOf(tenancy) ?? window.to, window.to),
     }))
     .filter(({ from, to }) => from <= to)
     .sort((a, b) => compareDays(a.from, b.from));

@@ -1,6 +1,6 @@
 import { countDays, earlier, later, type Month, monthRange } from './calendar';
 import type { MinorUnits } from './money';
-import { lastDay, type Tenancy } from './tenancy';
+import { lastDayOf, type Tenancy } from './tenancy';
 
 /** The rent for the days of the month that the tenancy covers, or null when it covers them all. */
 export function proratedRent(tenancy: Tenancy & { monthlyRent: MinorUnits }, month: Month) {
@@ -8,7 +8,7 @@ export function proratedRent(tenancy: Tenancy & { monthlyRent: MinorUnits }, mon
   const daysInMonth = countDays(whole);
   const days = countDays({
     from: later(tenancy.leaseStart, whole.from),
-    to: earlier(lastDay(tenancy) ?? whole.to, whole.to),
+    to: earlier(lastDayOf(tenancy) ?? whole.to, whole.to),
   });
   if (days <= 0 || days === daysInMonth) return null;
   return { days, daysInMonth, amount: Math.round((tenancy.monthlyRent * days) / daysInMonth) };

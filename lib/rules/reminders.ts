@@ -11,7 +11,7 @@ import { groupBy } from './lists';
 import { type MinorUnits, sumOf } from './money';
 import { amountOwed, dueDate } from './rent-status';
 import { settle } from './settlement';
-import { finalMonth, type Tenancy } from './tenancy';
+import { isAfterTenancy, type Tenancy } from './tenancy';
 
 export const REMINDER_TIME = '09:00';
 
@@ -70,12 +70,11 @@ function rentReminders<Tenant extends RemindedTenant>(tenants: Tenant[], comingM
 
 /** Counts the months not yet billed, up to the first that credit cannot cover. */
 function firstUnpaidMonth(tenant: RemindedTenant, comingMonths: Month[]) {
-  const lastMonth = finalMonth(tenant);
   const credit = sumOf(tenant.months, ({ amountDue, amountPaid }) =>
     Math.max(amountPaid - amountDue, 0),
   );
   const unbilled = comingMonths
-    .filter((month) => month >= monthOf(tenant.leaseStart) && month <= (lastMonth ?? month))
+    .filter((month) => month >= monthOf(tenant.leaseStart) && !isAfterTenancy(tenant, month))
     .filter((month) => !tenant.months.some(({ periodMonth }) => periodMonth === month))
     .slice(0, Math.floor(credit / tenant.monthlyRent) + 1)
     .map((periodMonth) => ({ periodMonth, amountDue: tenant.monthlyRent, amountPaid: 0 }));

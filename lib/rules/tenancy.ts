@@ -21,12 +21,15 @@ export const MAX_LEASE_REMINDER_DAYS = 365;
 export type Tenancy = { status: TenantStatus; leaseStart: Day; leaseEnd: Day | null };
 
 /** Null for an active tenant, who is billed past the lease's end until they move out. */
-export const lastDay = ({ status, leaseEnd }: Tenancy) => (status === 'active' ? null : leaseEnd);
+export const lastDayOf = ({ status, leaseEnd }: Tenancy) => (status === 'active' ? null : leaseEnd);
 
-export function finalMonth(tenancy: Tenancy): Month | null {
-  const day = lastDay(tenancy);
+export function lastMonthOf(tenancy: Tenancy): Month | null {
+  const day = lastDayOf(tenancy);
   return day && monthOf(day);
 }
+
+export const isAfterTenancy = (tenancy: Tenancy, month: Month) =>
+  month > (lastMonthOf(tenancy) ?? month);
 
 /** The months from `since` up to this one for which the tenancy owes rent. */
 export function monthsOwed(tenancy: Tenancy, since: Month, today: Day): Month[] {
@@ -34,25 +37,17 @@ export function monthsOwed(tenancy: Tenancy, since: Month, today: Day): Month[] 
   const thisMonth = monthOf(today);
   return listMonths(
     later(since, monthOf(tenancy.leaseStart)),
-    earlier(thisMonth, finalMonth(tenancy) ?? thisMonth),
+    earlier(thisMonth, lastMonthOf(tenancy) ?? thisMonth),
   );
 }
 
+/** Going back to notice is not this: it corrects the last day. */
 export const isMovingBackIn = (before: Tenancy, after: Tenancy) =>
-  before.status === 'former' && after.status !== 'former';
+  before.status === 'former' && after.status === 'active';
 
-/** The months that an edit of the lease dates or status starts and stops billing. */
-export function monthsChanged(before: Tenancy, after: Tenancy, enteredOn: Day, today: Day) {
-  const owedBefore = monthsOwed(before, monthOf(enteredOn), today);
-  const owedAfter = monthsOwed(after, monthOf(enteredOn), today);
-  const billable = isMovingBackIn(before, after)
-    ? monthsOwed(after, monthOf(today), today)
-    : owedAfter;
-  return {
-    added: billable.filter((month) => !owedBefore.includes(month)),
-    dropped: owedBefore.filter((month) => !owedAfter.includes(month)),
-  };
-}
+/** Deleting this month's row does not stop a current tenant owing it. */
+export const isOwedAfresh = (tenancy: Tenancy, month: Month, today: Day) =>
+  tenancy.status !== 'former' && monthsOwed(tenancy, monthOf(today), today).includes(month);
 
 /** A whole number of years on, past today. A lease that ended with February still does in a leap year. */
 export function renewedLeaseEnd(leaseEnd: Day, today: Day): Day {

@@ -14,14 +14,9 @@ export function initialsOf(name: string) {
   return (letters.length > 1 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase();
 }
 
-const BETWEEN_FACTS = ' · ';
-
 /** Joins the facts that are present into one caption. */
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
-  facts.filter(Boolean).join(BETWEEN_FACTS);
-
-export const withoutFact = (facts: string | null, fact: string) =>
-  joinFacts(...(facts ?? '').split(BETWEEN_FACTS).filter((each) => each !== fact)) || null;
+  facts.filter(Boolean).join(' · ');
 
 /** Digits and dashes from any keyboard as plain ASCII, without the marks that pasting brings along. */
 export const toWesternDigits = (text: string) =>

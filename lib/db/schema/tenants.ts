@@ -42,7 +42,7 @@ export const tenants = sqliteTable(
       .default(DEFAULT_LEASE_REMINDER_DAYS),
     /** The local day of `createdAt`. No month before it is billed unasked. */
     enteredOn: text('entered_on').notNull(),
-    /** Where catching up resumes, so that a deleted past month stays deleted. */
+    /** The first month never billed. Catching up starts here, so that a deleted past month stays deleted. */
     nextBillingMonth: text('next_billing_month').notNull(),
     /** A deleted tenant's row stays only to put a name on their payments. */
     deletedOn: text('deleted_on'),

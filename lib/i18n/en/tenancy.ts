@@ -66,6 +66,8 @@ export const tenancy = {
   markAsSold: 'Mark as sold',
   markAsNotSold: 'Mark as not sold',
   sold: 'Sold',
+  changeSoldOn: 'Change date sold',
+  soldBeforeLease: "That is before {{name}}'s lease began. Check the date.",
   soldOn: 'Date sold',
   soldInFuture: "The date sold can't be in the future",
   soldMessage:
