@@ -20,10 +20,12 @@ function createInspector({ page, landlord }, { outputDir }) {
   }
 
   async function follow(tour) {
-    for (const [tab, steps] of Object.entries(tour)) {
+    for (const [tab, stops] of Object.entries(tour)) {
       await landlord.openTab(tab);
-      for (const step of steps) {
-        await (String(step).startsWith('@') ? inspect(step.slice(1)) : landlord.tap(step));
+      for (const { screen, taps = [], leave = [] } of stops) {
+        for (const name of taps) await landlord.tap(name);
+        await inspect(screen);
+        for (const name of leave) await landlord.tap(name);
       }
     }
   }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ProBadge } from '@/components/paywall/locks';
 import { FEATURE_ICONS, FEATURES } from '@/components/pro-records/features';
 import { Columns } from '@/components/ui/columns';
-import { MenuRow } from '@/components/ui/menu-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { Screen } from '@/components/ui/screen';
-import { MenuGroup } from '@/components/ui/section';
 
 export default function MoreScreen() {
   const { t } = useTranslation();

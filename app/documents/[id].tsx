@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { DocumentPreview } from '@/components/documents/document-preview';
 import { RecordMenu } from '@/components/pro-records/record-menu';
 import { TitledCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { NotFound } from '@/components/ui/not-found';
-import { Fact } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { useDocumentDetails, useRemoveDocument } from '@/lib/hooks/use-documents';
+import { useDeleteDocument, useDocumentDetails } from '@/lib/hooks/use-documents';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { toDay } from '@/lib/rules/calendar';
 
@@ -16,7 +16,7 @@ export default function DocumentScreen() {
   const { dates, number } = useFormats();
   const { id } = useLocalSearchParams<{ id: string }>();
   const document = useDocumentDetails(id);
-  const remove = useRemoveDocument();
+  const remove = useDeleteDocument();
   if (!document) return <NotFound />;
   const megabytes = Math.max(document.sizeBytes / 1024 / 1024, 0.1);
 

@@ -13,7 +13,7 @@ import { ScoreCard } from '@/components/ui/score-card';
 import { Screen } from '@/components/ui/screen';
 import { TextCard } from '@/components/ui/text-card';
 import { useFormats } from '@/lib/hooks/use-formats';
-import { useInspectionDetails, useRemoveInspection } from '@/lib/hooks/use-inspections';
+import { useDeleteInspection, useInspectionDetails } from '@/lib/hooks/use-inspections';
 import { exportInspectionPdf } from '@/lib/reports/inspection-pdf';
 import { joinFacts } from '@/lib/rules/text';
 import { useServices } from '@/lib/services/services';
@@ -24,7 +24,7 @@ export default function InspectionScreen() {
   const { files } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
   const inspection = useInspectionDetails(id);
-  const remove = useRemoveInspection();
+  const remove = useDeleteInspection();
   const shareExport = useShareExport();
   if (!inspection) return <NotFound />;
   const title = t('inspections.heading', { type: t(`inspections.types.${inspection.type}`) });

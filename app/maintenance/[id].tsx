@@ -7,13 +7,13 @@ import { RecordMenu } from '@/components/pro-records/record-menu';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { NotFound } from '@/components/ui/not-found';
 import { Notice } from '@/components/ui/notice';
-import { Fact } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { TextCard } from '@/components/ui/text-card';
 import { useFormats } from '@/lib/hooks/use-formats';
-import { useMaintenanceDetails, useRemoveMaintenance } from '@/lib/hooks/use-maintenance';
+import { useDeleteMaintenance, useMaintenanceDetails } from '@/lib/hooks/use-maintenance';
 import { useCanUsePro } from '@/lib/stores/entitlement';
 
 export default function MaintenanceRequestScreen() {
@@ -21,7 +21,7 @@ export default function MaintenanceRequestScreen() {
   const { money, dates } = useFormats();
   const { id } = useLocalSearchParams<{ id: string }>();
   const request = useMaintenanceDetails(id);
-  const remove = useRemoveMaintenance();
+  const remove = useDeleteMaintenance();
   const canUsePro = useCanUsePro();
   const { openMenu } = useChangeStatus();
   const { offerFor } = useCostOffer();

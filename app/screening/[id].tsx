@@ -8,13 +8,13 @@ import { useDescribeIncome } from '@/components/screening/use-describe-income';
 import { ContactCard } from '@/components/tenants/contact-card';
 import { Button } from '@/components/ui/button';
 import { Card, TitledCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { Figure } from '@/components/ui/figure';
 import { NotFound } from '@/components/ui/not-found';
-import { Fact } from '@/components/ui/row';
 import { ScoreCard } from '@/components/ui/score-card';
 import { Screen } from '@/components/ui/screen';
 import { TextCard } from '@/components/ui/text-card';
-import { useApplicantDetails, useRemoveApplicant } from '@/lib/hooks/use-applicants';
+import { useApplicantDetails, useDeleteApplicant } from '@/lib/hooks/use-applicants';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { CHECKLIST } from '@/lib/validations/applicant';
 
@@ -23,7 +23,7 @@ export default function ApplicantScreen() {
   const { money } = useFormats();
   const { id } = useLocalSearchParams<{ id: string }>();
   const applicant = useApplicantDetails(id);
-  const remove = useRemoveApplicant();
+  const remove = useDeleteApplicant();
   const describeIncome = useDescribeIncome();
   const convert = useProAction({
     label: t('screening.convert'),

@@ -6,9 +6,8 @@ import { BooksSettings } from '@/components/settings/books-settings';
 import { DataSettings } from '@/components/settings/data-settings';
 import { SubscriptionSettings } from '@/components/settings/subscription-settings';
 import { Columns } from '@/components/ui/columns';
-import { MenuRow } from '@/components/ui/menu-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { Screen } from '@/components/ui/screen';
-import { MenuGroup } from '@/components/ui/section';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { Figure } from '@/components/ui/figure';
-import { Fact } from '@/components/ui/row';
 import type { CashFlow } from '@/lib/db/cash-flow';
 import { useFormats } from '@/lib/hooks/use-formats';
 

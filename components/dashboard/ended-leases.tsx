@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/section';
 import type { Dashboard } from '@/lib/db/dashboard';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useRowLimit } from '@/lib/hooks/use-row-limit';
-import { useEditTenant } from '@/lib/hooks/use-tenants';
+import { useUpdateTenant } from '@/lib/hooks/use-tenants';
 import { showToast } from '@/lib/stores/toast';
 
 const BUTTON = { look: 'outline', small: true, className: 'grow' } as const;
@@ -17,12 +17,12 @@ const BUTTON = { look: 'outline', small: true, className: 'grow' } as const;
 export function EndedLeases({ tenants }: { tenants: Dashboard['endedLeases'] }) {
   const { t } = useTranslation();
   const { dates } = useFormats();
-  const editTenant = useEditTenant();
+  const updateTenant = useUpdateTenant();
   const rowLimit = useRowLimit(3);
   if (tenants.length === 0) return null;
 
   const goMonthToMonth = (id: string, name: string) =>
-    editTenant.run({ id, status: 'active', leaseEnd: null }, () =>
+    updateTenant.run({ id, status: 'active', leaseEnd: null }, () =>
       showToast({ kind: 'success', message: t('tenancy.nowMonthToMonth', { name }) }),
     );
 

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Tappable } from '@/components/ui/tappable';
 import type { DocumentSummary } from '@/lib/db/documents';
 import { exportDocument, PDF } from '@/lib/files/attachments';
-import { useRemoveDocument } from '@/lib/hooks/use-documents';
+import { useDeleteDocument } from '@/lib/hooks/use-documents';
 import { useServices } from '@/lib/services/services';
 
 import { PreviewFrame } from './preview-frame';
@@ -21,7 +21,7 @@ export function DocumentPreview({ document }: { document: DocumentSummary }) {
   const deleteDocument = useDeleteRecordAction({
     feature: 'documents',
     id: document.id,
-    remove: useRemoveDocument(),
+    remove: useDeleteDocument(),
   });
   const uri = files.documentUri(document.fileUri);
   const photo = { uri, label: document.title };

@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/form/text-field';
 import { goBack } from '@/components/ui/navigation';
 import type { ExpenseDetails } from '@/lib/db/expenses';
 import { EXPENSE_CATEGORIES } from '@/lib/db/schema';
-import { useRemoveExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
+import { useDeleteExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { type Day, monthOf } from '@/lib/rules/calendar';
@@ -99,13 +99,13 @@ export function ExpenseForm({
 function useExpenseDeletion(expense: ExpenseDetails | undefined) {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const removeExpense = useRemoveExpense();
+  const deleteExpense = useDeleteExpense();
   return (
     expense && {
       label: t('expenses.delete'),
       title: t('expenses.deleteTitle'),
       message: t('expenses.deleteMessage', { amount: money.format(expense.amount) }),
-      run: () => removeExpense.runAsync(expense.id),
+      run: () => deleteExpense.runAsync(expense.id),
     }
   );
 }

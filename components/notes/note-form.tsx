@@ -6,7 +6,7 @@ import { DateField } from '@/components/ui/form/date-field';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import type { CommunicationNote } from '@/lib/db/communication-notes';
-import { useRemoveNote, useSaveNote } from '@/lib/hooks/use-notes';
+import { useDeleteNote, useSaveNote } from '@/lib/hooks/use-notes';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { dayOf, toDate, withTimeOf } from '@/lib/rules/calendar';
 import { useToday } from '@/lib/stores/today';
@@ -24,7 +24,7 @@ export function NoteForm({
   const { t } = useTranslation();
   const today = useToday();
   const saveNote = useSaveNote();
-  const removeNote = useRemoveNote();
+  const deleteNote = useDeleteNote();
   const form = useZodForm(noteSchema, {
     day: note ? dayOf(note.date) : today,
     channel: note?.channel ?? 'call',
@@ -49,7 +49,7 @@ export function NoteForm({
           label: t('notes.delete'),
           title: t('notes.deleteTitle'),
           message: t('notes.deleteMessage'),
-          run: () => removeNote.runAsync(note.id),
+          run: () => deleteNote.runAsync(note.id),
         }
       }
     >

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/form/field';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListScreen } from '@/components/ui/list-screen';
-import { MenuRow } from '@/components/ui/menu-row';
+import { MenuRow } from '@/components/ui/menu';
 import { Row } from '@/components/ui/row';
 import { usePerformance } from '@/lib/hooks/use-figures';
 import { useFormats } from '@/lib/hooks/use-formats';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { Figure } from '@/components/ui/figure';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Fact } from '@/components/ui/row';
 import type { PropertySummary } from '@/lib/db/properties';
 import { useFormats } from '@/lib/hooks/use-formats';
 

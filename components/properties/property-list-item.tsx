@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ItemCard } from '@/components/ui/item-card';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Fact, Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/row';
 import type { PropertySummary } from '@/lib/db/properties';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { fullAddress } from '@/lib/rules/address';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { TitledCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
-import { Fact } from '@/components/ui/row';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useSetAmountDue } from '@/lib/hooks/use-payments';
 import { useZodForm } from '@/lib/hooks/use-zod-form';

@@ -10,9 +10,10 @@ import { TitledCard } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import { useFormats } from '@/lib/hooks/use-formats';
-import { useEditPayment, useRemovePayment } from '@/lib/hooks/use-payments';
+import { useDeletePayment, useUpdatePayment } from '@/lib/hooks/use-payments';
+import { useTenantDetails } from '@/lib/hooks/use-tenants';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
-import { monthOf } from '@/lib/rules/calendar';
+import { isOwedAfresh } from '@/lib/rules/tenancy';
 import { joinFacts } from '@/lib/rules/text';
 import { useToday } from '@/lib/stores/today';
 import { editedPaymentSchema, toInstalmentFields } from '@/lib/validations/payment';
@@ -24,8 +25,8 @@ import { SettlementNotice } from './settlement-notice';
 export function EditPaymentForm({ payment }: PaymentProps) {
   const { t } = useTranslation();
   const { money, dates } = useFormats();
-  const editPayment = useEditPayment();
-  const removePayment = useRemovePayment();
+  const updatePayment = useUpdatePayment();
+  const deletePayment = useDeletePayment();
   const form = useZodForm(editedPaymentSchema(money), {
     amountDue: money.toField(payment.amountDue),
     note: payment.note ?? '',
@@ -34,15 +35,16 @@ export function EditPaymentForm({ payment }: PaymentProps) {
   const instalments = useFieldArray({ control: form.control, name: 'instalments', keyName: 'key' });
   const [removedIds, setRemovedIds] = useState<string[]>([]);
   const month = dates.month(payment.periodMonth);
-  const isBilledAgain =
-    payment.periodMonth === monthOf(useToday()) && payment.tenantStatus !== 'former';
+  const today = useToday();
+  const tenant = useTenantDetails(payment.tenantId);
+  const isBilledAgain = tenant && isOwedAfresh(tenant, payment.periodMonth, today);
 
   return (
     <FormScreen
       title={month}
       subtitle={joinFacts(payment.tenantName, payment.propertyName)}
       form={form}
-      save={(changes) => editPayment.runAsync({ ...changes, id: payment.id, removedIds })}
+      save={(changes) => updatePayment.runAsync({ ...changes, id: payment.id, removedIds })}
       actions={
         <MoreButton
           title={month}
@@ -64,7 +66,7 @@ export function EditPaymentForm({ payment }: PaymentProps) {
         label: t('rent.delete'),
         title: t('rent.deleteTitle', { month }),
         message: t(isBilledAgain ? 'rent.deleteThisMonthMessage' : 'rent.deleteMessage'),
-        run: () => removePayment.runAsync(payment.id),
+        run: () => deletePayment.runAsync(payment.id),
       }}
     >
       <SettlementNotice payment={payment} />

@@ -7,7 +7,7 @@ import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import type { Payer } from '@/lib/db/tenants';
 import { useFormats } from '@/lib/hooks/use-formats';
-import { useAddInstalment, useSuggestPayment } from '@/lib/hooks/use-payments';
+import { useRecordPayment, useSuggestPayment } from '@/lib/hooks/use-payments';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { type Month, monthOf } from '@/lib/rules/calendar';
 import { joinFacts } from '@/lib/rules/text';
@@ -27,7 +27,7 @@ export function NewPaymentForm({
   const { money } = useFormats();
   const today = useToday();
   const suggestPayment = useSuggestPayment();
-  const addInstalment = useAddInstalment();
+  const recordPayment = useRecordPayment();
 
   const [first] = useState(() => {
     const payer = obviousPayer(payers);
@@ -59,7 +59,7 @@ export function NewPaymentForm({
   }
 
   return (
-    <FormScreen title={t('rent.record')} form={form} save={addInstalment.runAsync}>
+    <FormScreen title={t('rent.record')} form={form} save={recordPayment.runAsync}>
       <TitledCard title={t('rent.due')} icon="person-outline">
         <SelectField
           name="tenantId"

@@ -17,6 +17,7 @@ import {
   type Report,
 } from '@/lib/reports/report';
 import { sumOf } from '@/lib/rules/money';
+import { joinFacts } from '@/lib/rules/text';
 
 /** Inter at 12 points, which runs wider than the fonts of a printed page. */
 const POINTS_PER_EM = 13;
@@ -42,7 +43,7 @@ export function ReportTable({ report: { columns, rows } }: { report: Report }) {
           <CellsInColumns
             columns={columns}
             widths={widths}
-            row={{ texts: columns.map(({ heading }) => heading), isTotal: true }}
+            row={{ texts: columns.map(({ heading }) => heading), isBold: true }}
           />
         </View>
       )}
@@ -51,7 +52,7 @@ export function ReportTable({ report: { columns, rows } }: { report: Report }) {
           key={index}
           accessible
           aria-label={describeRow({ columns, row })}
-          className={clsx(row.isTotal && 'bg-muted-tint')}
+          className={clsx(row.isBold && 'bg-muted-tint')}
         >
           {fits ? (
             <CellsInColumns columns={columns} widths={widths} row={row} />
@@ -79,7 +80,7 @@ function CellsInColumns({ columns, widths, row }: RowProps & { widths: number[] 
           style={{ width: widths[index] }}
         >
           <Numerals
-            variant={row.isTotal ? 'badge' : 'caption'}
+            variant={row.isBold ? 'badge' : 'caption'}
             className={clsx(isNumeric(column) && 'text-right')}
           >
             {row.texts[index]}
@@ -90,11 +91,21 @@ function CellsInColumns({ columns, widths, row }: RowProps & { widths: number[] 
   );
 }
 
+/** Its words, then its dates, then its figures under their headings. */
 function LabelledCells(props: RowProps) {
+  const cells = filledCells(props);
+  const words = cells.filter(({ kind }) => kind === 'text').map(({ text }) => text);
+  const dates = cells.filter(({ kind }) => kind === 'day' || kind === 'month').map(withHeading);
   return (
-    <View className="px-3.5 py-3">
-      <View className="flex-row flex-wrap gap-y-2">
-        {filledCells(props).map(({ heading, text }) => (
+    <View className="gap-0.5 px-3.5 py-3">
+      <Text variant="label">{joinFacts(...words)}</Text>
+      {dates.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {joinFacts(...dates)}
+        </Text>
+      )}
+      <View className="mt-1.5 flex-row flex-wrap gap-y-2">
+        {cells.filter(isNumeric).map(({ heading, text }) => (
           <View key={heading} className="min-w-[33%] max-w-full pr-2">
             <Text variant="caption" tone="muted">
               {heading}
@@ -109,10 +120,10 @@ function LabelledCells(props: RowProps) {
 
 const filledCells = ({ columns, row }: RowProps) =>
   columns
-    .map(({ heading }, index) => ({ heading, text: row.texts[index] }))
+    .map((column, index) => ({ ...column, text: row.texts[index] }))
     .filter(({ text }) => text);
 
-const describeRow = (props: RowProps) =>
-  filledCells(props)
-    .map(({ heading, text }) => `${heading}: ${text}`)
-    .join(', ');
+const withHeading = ({ heading, text }: { heading: string; text?: string }) =>
+  `${heading}: ${text}`;
+
+const describeRow = (props: RowProps) => filledCells(props).map(withHeading).join(', ');

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chips } from '@/components/ui/chips';
-import { MenuGroup } from '@/components/ui/section';
+import { MenuGroup } from '@/components/ui/menu';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { usePreferences } from '@/lib/stores/preferences';

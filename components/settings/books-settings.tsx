@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { askToConfirm } from '@/components/ui/dialog';
 import type { IconName } from '@/components/ui/icon';
-import { MenuRow } from '@/components/ui/menu-row';
+import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { openPicker, type PickerProps } from '@/components/ui/picker-sheet';
-import { MenuGroup } from '@/components/ui/section';
 import { useFormats } from '@/lib/hooks/use-formats';
 import {
   useChangeCurrency,

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackUp } from '@/components/backup/use-back-up';
 import { useRestore } from '@/components/backup/use-restore';
-import { MenuRow } from '@/components/ui/menu-row';
-import { MenuGroup } from '@/components/ui/section';
+import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useBackupStatus } from '@/lib/stores/backup-status';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/form/field';
 import { Input, InputFrame } from '@/components/ui/input';
-import { MenuRow } from '@/components/ui/menu-row';
+import { MenuRow } from '@/components/ui/menu';
 import { openTab } from '@/components/ui/navigation';
 import { useDeleteAllData } from '@/lib/hooks/use-delete-all-data';
 import { useHaptic } from '@/lib/hooks/use-haptic';

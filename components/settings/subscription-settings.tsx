@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { useShowOutcome } from '@/components/paywall/use-show-outcome';
-import { MenuRow } from '@/components/ui/menu-row';
-import { MenuGroup } from '@/components/ui/section';
+import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { useRestorePurchases } from '@/lib/hooks/use-billing';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useOpenLink } from '@/lib/hooks/use-open-link';

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { TenantProps } from '@/components/tenants/tenant-route';
 import { TitledCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { DateField } from '@/components/ui/form/date-field';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import { goBack } from '@/components/ui/navigation';
-import { Fact } from '@/components/ui/row';
 import type { TenantDetails } from '@/lib/db/tenants';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useRentOfMonth } from '@/lib/hooks/use-payments';
@@ -18,7 +18,7 @@ import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { type Day, later, monthOf } from '@/lib/rules/calendar';
 import { proratedRent } from '@/lib/rules/proration';
 import { amountsToSettle } from '@/lib/rules/settling-up';
-import { lastDay } from '@/lib/rules/tenancy';
+import { lastDayOf } from '@/lib/rules/tenancy';
 import { useToday } from '@/lib/stores/today';
 import { day } from '@/lib/validations/fields';
 import { moveOutSchema } from '@/lib/validations/tenancy';
@@ -32,7 +32,7 @@ export function MoveOutForm({ tenant }: TenantProps) {
   const moveOut = useMoveOut();
   const warnings = useEndingWarnings();
   const form = useZodForm(moveOutSchema(money, tenant.leaseStart), {
-    lastDay: lastDay(tenant) ?? later(today, tenant.leaseStart),
+    lastDay: lastDayOf(tenant) ?? later(today, tenant.leaseStart),
     lastMonthDue: money.toField(tenant.monthlyRent),
   });
   const chosenDay = day.safeParse(useWatch({ control: form.control, name: 'lastDay' })).data;
@@ -80,7 +80,7 @@ function LastMonthField({ tenant, leaseEnd }: TenantProps & { leaseEnd: Day }) {
 
   useEffect(() => setValue('lastMonthDue', dueNow, { shouldValidate: true }), [dueNow, setValue]);
 
-  if (!rent.isBilled) return null;
+  if (!rent.isInBooks) return null;
   return (
     <>
       <TextField

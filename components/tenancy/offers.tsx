@@ -37,7 +37,7 @@ function ProrationOffer({ tenant }: TenantProps) {
   const proration = proratedRent(tenant, month);
   const rent = useRentOfMonth(tenant, month);
   const isUndecided =
-    rent.isBilled && rent.amountDue === tenant.monthlyRent && amountOwed(rent) > 0;
+    rent.isInBooks && rent.amountDue === tenant.monthlyRent && amountOwed(rent) > 0;
   if (!proration || !isUndecided) return null;
 
   return (

@@ -4,7 +4,7 @@ import type { TenantProps } from '@/components/tenants/tenant-route';
 import { TitledCard } from '@/components/ui/card';
 import { DateField } from '@/components/ui/form/date-field';
 import { FormScreen } from '@/components/ui/form/form-screen';
-import { useEditTenant } from '@/lib/hooks/use-tenants';
+import { useUpdateTenant } from '@/lib/hooks/use-tenants';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { later } from '@/lib/rules/calendar';
 import { renewedLeaseEnd } from '@/lib/rules/tenancy';
@@ -14,7 +14,7 @@ import { renewalSchema } from '@/lib/validations/tenancy';
 export function RenewalForm({ tenant }: TenantProps) {
   const { t } = useTranslation();
   const earliest = later(useToday(), tenant.leaseStart);
-  const editTenant = useEditTenant();
+  const updateTenant = useUpdateTenant();
   const form = useZodForm(renewalSchema(earliest), {
     leaseEnd: renewedLeaseEnd(tenant.leaseEnd ?? earliest, earliest),
   });
@@ -23,7 +23,7 @@ export function RenewalForm({ tenant }: TenantProps) {
       title={t('tenancy.renewLease')}
       subtitle={tenant.fullName}
       form={form}
-      save={({ leaseEnd }) => editTenant.runAsync({ id: tenant.id, status: 'active', leaseEnd })}
+      save={({ leaseEnd }) => updateTenant.runAsync({ id: tenant.id, status: 'active', leaseEnd })}
     >
       <TitledCard title={t('tenants.lease')} icon="key-outline">
         <DateField

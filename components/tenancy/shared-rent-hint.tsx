@@ -6,7 +6,7 @@ import { useFormats } from '@/lib/hooks/use-formats';
 import { usePropertyNames } from '@/lib/hooks/use-properties';
 import { useTenantList } from '@/lib/hooks/use-tenants';
 import { sumOf } from '@/lib/rules/money';
-import { lastDay } from '@/lib/rules/tenancy';
+import { lastDayOf } from '@/lib/rules/tenancy';
 import { rent } from '@/lib/validations/fields';
 import type { TenantFields } from '@/lib/validations/tenant';
 
@@ -19,7 +19,7 @@ export function SharedRentHint() {
   });
   const property = usePropertyNames().find(({ id }) => id === propertyId);
   const others = useTenantList({ propertyId, group: 'current' }).filter(
-    (other) => (lastDay(other) ?? leaseStart) >= leaseStart,
+    (other) => (lastDayOf(other) ?? leaseStart) >= leaseStart,
   );
   const total =
     sumOf(others, (other) => other.monthlyRent) + (rent(money).safeParse(typedRent).data ?? 0);

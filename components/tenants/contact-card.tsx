@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { TitledCard } from '@/components/ui/card';
-import { Fact } from '@/components/ui/row';
+import { Fact } from '@/components/ui/fact';
 import { useOpenLink } from '@/lib/hooks/use-open-link';
 import { callLink, emailLink, textLink } from '@/lib/rules/contact-links';
 

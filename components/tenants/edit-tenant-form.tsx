@@ -5,9 +5,9 @@ import { ChipsField } from '@/components/ui/form/choice-fields';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useEndingWarnings } from '@/lib/hooks/use-tenancy';
-import { useEditTenant } from '@/lib/hooks/use-tenants';
+import { useUpdateTenant } from '@/lib/hooks/use-tenants';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
-import { lastDay, RENT_STARTS } from '@/lib/rules/tenancy';
+import { lastDayOf, RENT_STARTS } from '@/lib/rules/tenancy';
 import { rent } from '@/lib/validations/fields';
 import { editedTenantSchema, toTenantFields } from '@/lib/validations/tenant';
 
@@ -17,7 +17,7 @@ import type { TenantProps } from './tenant-route';
 export function EditTenantForm({ tenant }: TenantProps) {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const editTenant = useEditTenant();
+  const updateTenant = useUpdateTenant();
   const warnings = useEndingWarnings();
   const form = useZodForm(editedTenantSchema(money), {
     ...toTenantFields(tenant, money),
@@ -30,12 +30,12 @@ export function EditTenantForm({ tenant }: TenantProps) {
       subtitle={tenant.propertyName}
       form={form}
       warningOf={(values) => {
-        const day = lastDay(values);
-        return day === lastDay(tenant)
+        const day = lastDayOf(values);
+        return day === lastDayOf(tenant)
           ? null
           : day && warnings.ofLastDay({ tenantId: tenant.id, lastDay: day });
       }}
-      save={({ propertyId, ...changes }) => editTenant.runAsync({ ...changes, id: tenant.id })}
+      save={({ propertyId, ...changes }) => updateTenant.runAsync({ ...changes, id: tenant.id })}
     >
       <TenantFormFields belowRent={<RentStartField tenant={tenant} />} />
     </FormScreen>

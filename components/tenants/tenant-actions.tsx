@@ -6,7 +6,7 @@ import { askToConfirm, askToDelete } from '@/components/ui/dialog';
 import { RecordActions } from '@/components/ui/record-actions';
 import type { TenantDetails } from '@/lib/db/tenants';
 import { useMissingMonths, useUndoDepositSettlement } from '@/lib/hooks/use-tenancy';
-import { useRemoveTenant } from '@/lib/hooks/use-tenants';
+import { useDeleteTenant } from '@/lib/hooks/use-tenants';
 import { earlier, monthOf, monthRange } from '@/lib/rules/calendar';
 import { useToday } from '@/lib/stores/today';
 
@@ -21,7 +21,7 @@ export function TenantActions({
   const today = useToday();
   const missing = useMissingMonths(tenant);
   const undoDeposit = useUndoDepositSettlement();
-  const removeTenant = useRemoveTenant();
+  const deleteTenant = useDeleteTenant();
 
   const openStatement = () =>
     openReport({
@@ -42,7 +42,7 @@ export function TenantActions({
     askToDelete({
       title: t('tenants.deleteTitle', { name: tenant.fullName }),
       message: t('tenants.deleteMessage'),
-      onDelete: () => removeTenant.run(tenant.id, onDeleted),
+      onDelete: () => deleteTenant.run(tenant.id, onDeleted),
     });
 
   return (

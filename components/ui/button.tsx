@@ -16,7 +16,7 @@ const LOOKS = {
 /** Something that the landlord can do, wherever it is offered. */
 export type Action = { label: string; icon?: IconName; onPress: () => void };
 
-type Props = Action & { look?: keyof typeof LOOKS; disabled?: boolean };
+type Props = Action & { look?: keyof typeof LOOKS };
 
 export function Button({
   label,
@@ -27,7 +27,7 @@ export function Button({
   busy,
   small,
   className,
-}: Props & { busy?: boolean; small?: boolean; className?: string }) {
+}: Props & { disabled?: boolean; busy?: boolean; small?: boolean; className?: string }) {
   const { box, tone, color } = LOOKS[look];
   return (
     <Tappable
@@ -55,24 +55,13 @@ export function Button({
   );
 }
 
-export function IconButton({
-  label,
-  icon,
-  onPress,
-  look = 'outline',
-  disabled,
-}: Props & { icon: IconName }) {
+export function IconButton({ label, icon, onPress, look = 'outline' }: Props & { icon: IconName }) {
   const { box, color } = LOOKS[look];
   return (
     <Tappable
       aria-label={label}
-      disabled={disabled}
       onPress={() => onPress()}
-      className={clsx(
-        'h-11 w-11 items-center justify-center rounded-field border',
-        box,
-        disabled && 'opacity-40',
-      )}
+      className={clsx('h-11 w-11 items-center justify-center rounded-field border', box)}
     >
       <Icon name={icon} color={color} size={20} />
     </Tappable>

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { useIsTablet } from '@/lib/hooks/use-is-tablet';
 
+import { GroupHeading } from './menu';
 import { Page, useScrollPadding } from './page';
 import { type HeaderProps, ScreenHeader } from './screen-header';
-import { GroupHeading } from './section';
 
 type Props<Item> = PropsWithChildren<HeaderProps> & {
   items: Item[];

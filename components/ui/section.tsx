@@ -46,21 +46,3 @@ export function Section({ title, count, emptyText, add, rowLimit, children }: Pr
     </View>
   );
 }
-
-/** Rows that lead elsewhere, under a small heading. */
-export function MenuGroup({ title, children }: PropsWithChildren<{ title: string }>) {
-  return (
-    <View className="gap-2">
-      <GroupHeading title={title} />
-      <RowsCard>{children}</RowsCard>
-    </View>
-  );
-}
-
-export function GroupHeading({ title }: { title: string }) {
-  return (
-    <Text role="heading" variant="overline" tone="muted" className="mt-2">
-      {title}
-    </Text>
-  );
-}

@@ -24,8 +24,9 @@ export async function prepareAttachment(
   picked: PickedFile,
   { files, pickers }: Pick<Services, 'files' | 'pickers'>,
 ): Promise<Attachment> {
-  const isPdf = startsLikePdf(files, picked.uri);
-  if (!isPdf && !picked.mimeType?.startsWith('image/')) throw new Refusal('attachments.wrongType');
+  // A PDF is known by its contents, since a download often has no type.
+  const isPdf = !picked.mimeType?.startsWith('image/');
+  if (isPdf && !startsLikePdf(files, picked.uri)) throw new Refusal('attachments.wrongType');
 
   // A PNG stays one, since as a JPEG its transparent parts would turn black on Android.
   const imageType = picked.mimeType === PNG ? PNG : JPEG;

@@ -20,4 +20,4 @@ export const useSaveApplicant = () => useWrite(saveApplicant);
 
 export const useConvertApplicant = () => useWrite(convertApplicant);
 
-export const useRemoveApplicant = () => useWrite(deleteApplicant);
+export const useDeleteApplicant = () => useWrite(deleteApplicant);

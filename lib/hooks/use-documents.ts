@@ -21,4 +21,4 @@ export const useDocumentDetails = (id: string) =>
 
 export const useSaveDocument = () => useWriteWithFiles(saveDocument, (document) => [document]);
 
-export const useRemoveDocument = () => useWriteWithFiles(deleteDocument);
+export const useDeleteDocument = () => useWriteWithFiles(deleteDocument);

@@ -34,7 +34,7 @@ export function useSaveExpense() {
     (expense.id || expense.receipt ? withFiles : plain).runAsync(expense);
 }
 
-export const useRemoveExpense = () => useWriteWithFiles(deleteExpense);
+export const useDeleteExpense = () => useWriteWithFiles(deleteExpense);
 
 export const useRepeatList = () => useRead(['repeats'], listRepeats);
 

@@ -17,4 +17,4 @@ export const useInspectionDetails = (id: string) =>
 
 export const useSaveInspection = () => useWriteWithFiles(saveInspection, ({ photos }) => photos);
 
-export const useRemoveInspection = () => useWriteWithFiles(deleteInspection);
+export const useDeleteInspection = () => useWriteWithFiles(deleteInspection);

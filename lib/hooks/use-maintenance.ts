@@ -23,4 +23,4 @@ export const useSetMaintenanceStatus = () => useWrite(setMaintenanceStatus);
 
 export const useRecordMaintenanceCost = () => useWrite(recordMaintenanceCost);
 
-export const useRemoveMaintenance = () => useWrite(deleteMaintenance);
+export const useDeleteMaintenance = () => useWrite(deleteMaintenance);

@@ -10,4 +10,4 @@ export const useNoteDetails = (id: string) => useRead(['note', id], (db) => getN
 
 export const useSaveNote = () => useWrite(saveNote);
 
-export const useRemoveNote = () => useWrite(deleteNote);
+export const useDeleteNote = () => useWrite(deleteNote);

@@ -46,10 +46,10 @@ export function useSuggestPayment() {
   return (request: SuggestionRequest) => suggestPayment(db, request, today);
 }
 
-export const useAddInstalment = () => useWrite(recordPayment);
+export const useRecordPayment = () => useWrite(recordPayment);
 
-export const useEditPayment = () => useWrite(updatePayment);
+export const useUpdatePayment = () => useWrite(updatePayment);
 
-export const useRemovePayment = () => useWrite(deletePayment);
+export const useDeletePayment = () => useWrite(deletePayment);
 
 export const useSetAmountDue = () => useWrite(setAmountDue);

@@ -53,7 +53,7 @@ export const useMarkAsSold = () => useWrite(markAsSold);
 
 export const useMarkAsNotSold = () => useWrite(markAsNotSold);
 
-export const useRemoveProperty = () => useWriteWithFiles(deleteProperty);
+export const useDeleteProperty = () => useWriteWithFiles(deleteProperty);
 
 /** Counts on demand, since only the confirmation to delete needs them. */
 export function useCountPropertyRecords() {

@@ -24,6 +24,6 @@ export const useTenantDetails = (id: string) =>
 
 export const useAddTenant = () => useWrite(addTenant);
 
-export const useEditTenant = () => useWrite(updateTenant);
+export const useUpdateTenant = () => useWrite(updateTenant);
 
-export const useRemoveTenant = () => useWrite(deleteTenant);
+export const useDeleteTenant = () => useWrite(deleteTenant);

@@ -20,7 +20,7 @@ export function useWrite<Input, Result>(
 ) {
   const db = useDatabase();
   const haptic = useHaptic();
-  const { mutateAsync, isPending } = useMutation({
+  const { mutateAsync } = useMutation({
     mutationFn: async (input: Input) => write(db, input, refreshToday()),
     onSuccess: () => {
       haptic('success');
@@ -33,7 +33,6 @@ export function useWrite<Input, Result>(
   });
 
   return {
-    isPending,
     /** Rejects when the write fails, for callers that must know. */
     runAsync: (input: Input) => mutateAsync(input),
     /** `onDone` runs after a success, even if the write has taken its caller off the screen. */

@@ -15,20 +15,17 @@ function listNames(tenants: { fullName: string }[]) {
 
 /** It names no amount, since it can show on a locked screen. */
 export function describeReminder({ unpaid, leaseEnding }: Reminder) {
-  const kinds = [
-    { kind: 'rent', tenants: unpaid },
-    { kind: 'lease', tenants: leaseEnding },
-  ] as const;
-  const [first, ...others] = kinds.filter(({ tenants }) => tenants.length > 0);
-  const tenantIds = [...new Set([...unpaid, ...leaseEnding].map(({ id }) => id))];
+  const lines = [
+    unpaid.length > 0 && t('reminders.bodies.rent', { names: listNames(unpaid) }),
+    leaseEnding.length > 0 && t('reminders.bodies.lease', { names: listNames(leaseEnding) }),
+  ].filter(Boolean);
+  const onlyKind = unpaid.length > 0 ? 'rent' : 'lease';
+  const [tenantId = '', ...otherIds] = new Set([...unpaid, ...leaseEnding].map(({ id }) => id));
 
   return {
-    title: t(`reminders.titles.${first && others.length === 0 ? first.kind : 'both'}`),
-    body: kinds
-      .filter(({ tenants }) => tenants.length > 0)
-      .map(({ kind, tenants }) => t(`reminders.bodies.${kind}`, { names: listNames(tenants) }))
-      .join('\n'),
+    title: t(`reminders.titles.${lines.length > 1 ? 'both' : onlyKind}`),
+    body: lines.join('\n'),
     /** Empty when the reminder is about several tenants. */
-    data: { tenantId: tenantIds.length === 1 ? tenantIds.join() : '' },
+    data: { tenantId: otherIds.length > 0 ? '' : tenantId },
   };
 }

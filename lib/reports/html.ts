@@ -72,10 +72,10 @@ function headingHtml(column: Column, ems: number) {
   return `<th class="${classOf(column)}" style="width:${percent}%">${escapeHtml(column.heading)}</th>`;
 }
 
-function rowHtml({ texts, isTotal, lines }: FormattedRow & { lines: number }, columns: Column[]) {
+function rowHtml({ texts, isBold, lines }: FormattedRow & { lines: number }, columns: Column[]) {
   const cells = columns.map(
     (column, index) =>
       `<td class="${classOf(column)}"><div dir="auto" style="max-height:${lines * LINE_HEIGHT}px">${escapeHtml(texts[index])}</div></td>`,
   );
-  return `<tr class="${isTotal ? 'total' : ''}">${cells.join('')}</tr>`;
+  return `<tr class="${isBold ? 'total' : ''}">${cells.join('')}</tr>`;
 }

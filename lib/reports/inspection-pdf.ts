@@ -52,7 +52,7 @@ function findingsHtml({ status, score, notes, photoUris }: InspectionSummary) {
   );
   const paragraphs = [summary, '', ...(notes?.split('\n') ?? [])].map((text, index) => ({
     texts: [text],
-    isTotal: index === 0,
+    isBold: index === 0,
   }));
   const pages = paginate(paragraphs, {
     widths: [BODY_WIDTH / FONT_SIZE],
@@ -63,8 +63,8 @@ function findingsHtml({ status, score, notes, photoUris }: InspectionSummary) {
   return pages.map((page) =>
     page
       .map(
-        ({ texts: [text], isTotal }) =>
-          `<p dir="auto" style="font-weight:${isTotal ? 700 : 400}">${escapeHtml(text)}</p>`,
+        ({ texts: [text], isBold }) =>
+          `<p dir="auto" style="font-weight:${isBold ? 700 : 400}">${escapeHtml(text)}</p>`,
       )
       .join(''),
   );

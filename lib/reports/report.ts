@@ -69,7 +69,7 @@ export function formatRow(
     if (kind === 'month') return dates.shortMonth(String(cell));
     return kind === 'day' ? dates.day(String(cell)) : String(cell);
   });
-  return { texts, isTotal };
+  return { texts, isBold: isTotal };
 }
 
 export type FormattedRow = ReturnType<typeof formatRow>;

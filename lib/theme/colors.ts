@@ -1,4 +1,4 @@
-/** Each status has three shades: the graphic, a `-text` that reaches 4.5:1, and a `-tint` fill. */
+/** Each tone has a `-text` shade that reaches 4.5:1 and a `-tint` fill. A plain name is for graphics. */
 const light = {
   page: '#F8F9FB',
   card: '#FFFFFF',
@@ -18,13 +18,11 @@ const light = {
   success: '#22C55E',
   'success-text': '#16813E',
   'success-tint': '#DCFCE7',
-  warning: '#F59E0B',
   'warning-text': '#9B6306',
   'warning-tint': '#FEF3C7',
   danger: '#EF4444',
   'danger-text': '#D11212',
   'danger-tint': '#FEE2E2',
-  info: '#3B82F6',
   'info-text': '#0B5FE8',
   'info-tint': '#DBEAFE',
   lavender: '#9B9FCE',
@@ -49,7 +47,6 @@ const dark: typeof light = {
   'warning-tint': '#3C2D0F',
   'danger-text': '#EF4A4A',
   'danger-tint': '#3C1010',
-  info: '#60A5FA',
   'info-text': '#60A5FA',
   'info-tint': '#192841',
 };

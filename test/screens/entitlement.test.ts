@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createBillingFake } from '@/dev/billing-fake';
 import { createBooks, givenProperty, givenTenant } from '@/test/support/books';
 import { fill, tap } from '@/test/support/landlord';
-import { launch, returnToForeground, settle } from '@/test/support/launch';
+import { flush, launch, returnToForeground } from '@/test/support/launch';
 import { launchLapsed, launchPro } from '@/test/support/plans';
 
 const url = '/settings';
@@ -42,7 +42,7 @@ test('a pending purchase unlocks Pro when the store announces its approval', asy
 
   billing.approvePending();
   act(billing.announce);
-  await settle();
+  await flush();
 
   expect(screen.getByText('Monthly subscription')).toBeOnTheScreen();
 });

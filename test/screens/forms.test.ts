@@ -4,7 +4,7 @@ import { countRows } from '@/lib/db/database';
 import { expenses } from '@/lib/db/schema';
 import { failOn } from '@/test/support/books';
 import { fill, tabBar, tap } from '@/test/support/landlord';
-import { launch, settle } from '@/test/support/launch';
+import { flush, launch } from '@/test/support/launch';
 
 const saveButton = () => screen.getByRole('button', { name: 'Save' });
 
@@ -35,7 +35,7 @@ test('a double tap saves once', async () => {
   const save = saveButton();
   fireEvent.press(save);
   fireEvent.press(save);
-  await settle();
+  await flush();
 
   expect(countRows(db, expenses)).toBe(1);
 });

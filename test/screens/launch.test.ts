@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createBooks, givenTenant } from '@/test/support/books';
 import { section, tap } from '@/test/support/landlord';
-import { launch, returnToForeground, settle } from '@/test/support/launch';
+import { flush, launch, returnToForeground } from '@/test/support/launch';
 
 let db;
 beforeEach(() => {
@@ -25,7 +25,7 @@ test('the new month arrives at midnight while the app is open', async () => {
   await launch({ db, today: '2027-03-31' });
 
   await act(() => jest.advanceTimersByTimeAsync(12.1 * 60 * 60 * 1000));
-  await settle();
+  await flush();
 
   expect(screen.getByText('Rent for April')).toBeOnTheScreen();
   expect(screen.getByLabelText('Pending: $1,000.00')).toBeOnTheScreen();

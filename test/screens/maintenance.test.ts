@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listExpenses } from '@/lib/db/expenses';
-import { getMaintenance, listMaintenance } from '@/lib/db/maintenance';
+import { getMaintenance } from '@/lib/db/maintenance';
 import { calendarYear } from '@/lib/rules/periods';
 import { createBooks, givenProperty } from '@/test/support/books';
 import { choose, fill, pickDate, tap } from '@/test/support/landlord';
-import { settle } from '@/test/support/launch';
+import { flush } from '@/test/support/launch';
 import { launchLapsed, launchPro } from '@/test/support/plans';
 import { givenRequest } from '@/test/support/records';
 
@@ -36,7 +36,7 @@ test('a new request is listed under its status', async () => {
   expect(screen.getByRole('button', { name: 'No hot water' })).toHaveTextContent(/Urgent/);
 });
 
-test('requests are grouped by status, urgent first', () => {
+test('requests are grouped by status, urgent first', async () => {
   for (const [status, priority] of [
     ['done', 'urgent'],
     ['open', 'low'],
@@ -46,7 +46,10 @@ test('requests are grouped by status, urgent first', () => {
   ]) {
     givenRequest(db, { propertyId, status, priority, title: `${status} ${priority}` });
   }
-  expect(listMaintenance(db, { limit: 9 }).rows.map(({ title }) => title)).toEqual([
+
+  await launchPro({ db, url });
+
+  expect(screen.getAllByText(/^(open|waiting|done) /).map(({ props }) => props.children)).toEqual([
     'open urgent',
     'open normal',
     'open low',
@@ -60,7 +63,7 @@ test('a swipe moves the status on', async () => {
   await launchPro({ db, url });
 
   fireEvent(screen.UNSAFE_getByType('Swipeable'), 'swipeableOpen');
-  await settle();
+  await flush();
 
   expect(screen.getByRole('heading', { name: 'In progress' })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createNotificationsFake } from '@/dev/notifications-fake';
 import { createBooks, givenProperty, givenTenant } from '@/test/support/books';
 import { fill, tap } from '@/test/support/landlord';
-import { emitForeground, launch, returnToForeground, settle } from '@/test/support/launch';
+import { emitForeground, flush, launch, returnToForeground } from '@/test/support/launch';
 import { launchPro, paywall } from '@/test/support/plans';
 
 let db, tenantId, notifications;
@@ -120,7 +120,7 @@ test('tapping a reminder opens its tenant', async () => {
   await launchPro({ db, notifications });
 
   await act(async () => notifications.tap(scheduled()[0]));
-  await settle();
+  await flush();
 
   expect(screen.getByRole('heading', { name: 'Ava Sample' })).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { settle } from './launch';
+import { flush } from './launch';
 
 async function press(role, name, scope) {
   fireEvent.press(scope.getByRole(role, { name }));
-  await settle();
+  await flush();
 }
 
 export const tap = (name, scope = screen) => press('button', name, scope);
@@ -27,7 +27,7 @@ export async function fill(fields, scope = screen) {
   for (const [label, text] of Object.entries(fields)) {
     fireEvent.changeText(scope.getByLabelText(label), text);
   }
-  await settle();
+  await flush();
 }
 
 export async function pickDate(label, day) {

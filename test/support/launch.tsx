@@ -43,12 +43,12 @@ export async function launch({
       <ExpoRoot context={routes} location={url} />
     </ServicesContext>,
   );
-  await settle();
+  await flush();
   return { db, ...services };
 }
 
 /** Lets writes, refreshes and navigation finish. Each pass renders what the last one started. */
-export async function settle() {
+export async function flush() {
   for (let pass = 0; pass < 4; pass++) await act(() => jest.advanceTimersByTimeAsync(20));
 }
 
@@ -58,7 +58,7 @@ function setWindow(size) {
 
 export async function resizeTo(size) {
   act(() => setWindow(size));
-  await settle();
+  await flush();
 }
 
 const appStateListeners = new Set();
@@ -74,5 +74,5 @@ export function emitForeground() {
 export async function returnToForeground({ today } = {}) {
   if (today) jest.setSystemTime(new Date(`${today}T12:00`));
   emitForeground();
-  await settle();
+  await flush();
 }

@@ -57,7 +57,7 @@ export function MonthField(props: ChoiceProps) {
   );
 }
 
-export function SwitchField({ name, label, hint }: FieldProps) {
+export function SwitchField({ name, label }: Pick<FieldProps, 'name' | 'label'>) {
   const { field } = useController<Record<string, boolean>>({ name });
-  return <SwitchRow label={label} caption={hint} value={field.value} onChange={field.onChange} />;
+  return <SwitchRow label={label} value={field.value} onChange={field.onChange} />;
 }

@@ -19,7 +19,7 @@ export default function MarkAsSoldScreen() {
   const today = useToday();
   const markAsSold = useMarkAsSold();
   const warnings = useEndingWarnings();
-  const form = useZodForm(saleSchema(today), { soldOn: today });
+  const form = useZodForm(saleSchema(today), { soldOn: property?.soldOn ?? today });
   if (!property) return <NotFound />;
 
   return (

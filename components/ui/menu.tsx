@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/colors';
 
+import { RowsCard } from './card';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Row } from './row';
+import { Text } from './text';
 
-export type MenuRowProps = {
+type MenuRowProps = {
   icon: IconName;
   tone?: Tone;
   title: string;
@@ -31,5 +33,23 @@ export function MenuRow({ icon, tone, title, caption, badge, onPress }: MenuRowP
       }
       onPress={onPress}
     />
+  );
+}
+
+/** Rows that lead elsewhere, under a small heading. */
+export function MenuGroup({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <View className="gap-2">
+      <GroupHeading title={title} />
+      <RowsCard>{children}</RowsCard>
+    </View>
+  );
+}
+
+export function GroupHeading({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="overline" tone="muted" className="mt-2">
+      {title}
+    </Text>
   );
 }
