@@ -2,16 +2,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseLine } from '@/components/expenses/expense-line';
+import { useExpenseFilters } from '@/components/expenses/use-expense-filters';
 import { PropertyFilter } from '@/components/properties/property-choice';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Figure } from '@/components/ui/figure';
 import { ListScreen } from '@/components/ui/list-screen';
+import { NoMatches } from '@/components/ui/search-box';
 import { MonthStepper } from '@/components/ui/stepper';
 import { useExpenseList } from '@/lib/hooks/use-expenses';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { monthOf, monthRange } from '@/lib/rules/calendar';
+import { sumOf } from '@/lib/rules/money';
 import { useToday } from '@/lib/stores/today';
 import { monthParam } from '@/lib/validations/params';
 
@@ -24,7 +27,8 @@ export default function ExpensesScreen() {
   const thisMonth = monthOf(useToday());
   const month = monthParam.parse(params.month) ?? thisMonth;
   const propertyId = params.property === GENERAL ? null : params.property;
-  const { total, rows } = useExpenseList({ ...monthRange(month), propertyId });
+  const rows = useExpenseList({ ...monthRange(month), propertyId });
+  const { shown, controls } = useExpenseFilters(rows);
   const add = {
     label: t('expenses.add'),
     icon: 'add',
@@ -47,19 +51,23 @@ export default function ExpensesScreen() {
           {rows.length > 0 && <IconButton {...add} look="primary" />}
         </>
       }
-      items={rows}
+      items={shown}
       renderItem={(expense) => (
         <Card>
           <ExpenseLine expense={expense} caption={expense.propertyName ?? t('expenses.general')} />
         </Card>
       )}
       empty={
-        <EmptyState
-          icon="receipt-outline"
-          title={t('expenses.emptyTitle')}
-          message={t('expenses.emptyMessage')}
-          action={add}
-        />
+        rows.length > 0 ? (
+          <NoMatches />
+        ) : (
+          <EmptyState
+            icon="receipt-outline"
+            title={t('expenses.emptyTitle')}
+            message={t('expenses.emptyMessage')}
+            action={add}
+          />
+        )
       }
     >
       <MonthStepper month={month} onChange={(chosen) => router.setParams({ month: chosen })} />
@@ -74,10 +82,11 @@ export default function ExpensesScreen() {
         <Figure
           headline
           label={t('expenses.total', { month: dates.monthName(month) })}
-          value={money.format(total)}
-          caption={t('expenses.count', { count: rows.length })}
+          value={money.format(sumOf(shown, ({ amount }) => amount))}
+          caption={t('expenses.count', { count: shown.length })}
         />
       </Card>
+      {controls}
     </ListScreen>
   );
 }

@@ -1,8 +1,9 @@
-import type { PropsWithChildren } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { Tappable } from '@/components/ui/tappable';
 import { Numerals, Text } from '@/components/ui/text';
 import type { MonthCashFlow } from '@/lib/db/cash-flow';
@@ -12,8 +13,13 @@ import type { Month } from '@/lib/rules/calendar';
 import { describeMonth } from './wording';
 
 const SERIES = ['income', 'expenses', 'net'] as const;
-const CELL = 'min-w-[28%] pl-1 text-right';
+const ROW = 'min-h-11 flex-row items-center px-3.5';
+const AMOUNT_CELL = 'flex-[2] text-right';
 
+/** The table's width, in points, that each character of the longest amount needs. */
+const WIDTH_PER_CHARACTER = 28;
+
+/** In three columns where the amounts fit, and otherwise as labelled lines under each month. */
 export function CashFlowTable({
   months,
   onOpen,
@@ -23,54 +29,61 @@ export function CashFlowTable({
 }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const lengths = months.flatMap((row) =>
+    SERIES.map((series) => formats.money.format(row[series]).length),
+  );
+  const fits =
+    Math.max(t('figures.expenses').length, ...lengths) * WIDTH_PER_CHARACTER * window.fontScale <=
+    width;
+
+  function cell(row: MonthCashFlow, series: (typeof SERIES)[number]) {
+    const amount = formats.money.format(row[series]);
+    const tone = toneOf(row[series]);
+    if (!fits)
+      return <Fact key={series} label={t(`figures.${series}`)} value={amount} tone={tone} />;
+    return (
+      <Numerals
+        key={series}
+        variant={series === 'net' ? 'badge' : 'caption'}
+        tone={tone}
+        className={AMOUNT_CELL}
+      >
+        {amount}
+      </Numerals>
+    );
+  }
+
   return (
-    <RowsCard>
-      <View aria-hidden>
-        <Cells>
-          <Text variant="caption" tone="muted" className="grow">
-            {t('figures.month')}
-          </Text>
-          {SERIES.map((series) => (
-            <Text key={series} variant="caption" tone="muted" className={CELL}>
-              {t(`figures.${series}`)}
-            </Text>
-          ))}
-        </Cells>
-      </View>
-      {months.map((row) => (
-        <Tappable
-          key={row.month}
-          aria-label={describeMonth(row, formats)}
-          onPress={() => onOpen(row.month)}
-        >
-          <Cells>
-            <Text variant="label" className="grow">
-              {formats.dates.shortMonthName(row.month)}
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <RowsCard>
+        {fits && (
+          <View aria-hidden className={ROW}>
+            <Text variant="caption" tone="muted" className="flex-1">
+              {t('figures.month')}
             </Text>
             {SERIES.map((series) => (
-              <Numerals
-                key={series}
-                variant={series === 'net' ? 'badge' : 'caption'}
-                tone={toneOf(row[series])}
-                className={CELL}
-              >
-                {formats.money.format(row[series])}
-              </Numerals>
+              <Text key={series} variant="caption" tone="muted" className={AMOUNT_CELL}>
+                {t(`figures.${series}`)}
+              </Text>
             ))}
-          </Cells>
-        </Tappable>
-      ))}
-    </RowsCard>
-  );
-}
-
-/** The padding is on a view of its own, since Yoga would leave it out of the cells' percentages. */
-function Cells({ children }: PropsWithChildren) {
-  return (
-    <View className="px-3.5">
-      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end py-1">
-        {children}
-      </View>
+          </View>
+        )}
+        {months.map((row) => (
+          <Tappable
+            key={row.month}
+            aria-label={describeMonth(row, formats)}
+            onPress={() => onOpen(row.month)}
+            className={fits ? ROW : 'gap-1 p-3.5'}
+          >
+            <Text variant="label" className={fits ? 'flex-1' : undefined}>
+              {formats.dates.shortMonthName(row.month)}
+            </Text>
+            {SERIES.map((series) => cell(row, series))}
+          </Tappable>
+        ))}
+      </RowsCard>
     </View>
   );
 }

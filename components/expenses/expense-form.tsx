@@ -7,12 +7,14 @@ import { DateField } from '@/components/ui/form/date-field';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';
 import { goBack } from '@/components/ui/navigation';
+import type { ExpenseInput } from '@/lib/db/expense-writes';
 import type { ExpenseDetails } from '@/lib/db/expenses';
 import { EXPENSE_CATEGORIES } from '@/lib/db/schema';
 import { useDeleteExpense, useSaveExpense } from '@/lib/hooks/use-expenses';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
 import { type Day, monthOf } from '@/lib/rules/calendar';
+import { occurrencesDue } from '@/lib/rules/repeats';
 import { showToast } from '@/lib/stores/toast';
 import { useToday } from '@/lib/stores/today';
 import { expenseSchema } from '@/lib/validations/expense';
@@ -44,6 +46,12 @@ export function ExpenseForm({
     receipts: expense?.receipt ? [expense.receipt] : [],
   });
 
+  function warnOfCatchingUp({ date, repeats: frequency }: ExpenseInput) {
+    if (expense || !frequency) return null;
+    const count = occurrencesDue(date, { firstOn: date, frequency }, today).due.length;
+    return count > 1 ? t('expenses.catchesUp', { count, date: dates.day(date) }) : null;
+  }
+
   function leave(date: Day) {
     // The list behind is probably on this month, where the expense would seem to be missing.
     if (monthOf(date) !== monthOf(today)) {
@@ -59,6 +67,7 @@ export function ExpenseForm({
     <FormScreen
       title={t(expense ? 'expenses.edit' : 'expenses.add')}
       form={form}
+      warningOf={warnOfCatchingUp}
       save={(values) => saveExpense({ ...values, id: expense?.id })}
       onSaved={(_, { date }) => leave(date)}
       deletion={useExpenseDeletion(expense)}

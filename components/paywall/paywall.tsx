@@ -58,9 +58,7 @@ export function Paywall({ onUnlocked }: { onUnlocked?: () => void }) {
         disabled={purchase.isPending || restore.isPending}
         onBuy={(product) => purchase.mutate(product, whileOpen)}
       />
-      <Text variant="caption" tone="muted" className="text-center">
-        {t('paywall.renewal')}
-      </Text>
+
       <View className="flex-row flex-wrap justify-center">
         <Button
           label={t('paywall.restore')}

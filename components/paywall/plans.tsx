@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Spinner } from '@/components/ui/spinner';
 import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
 import { useProducts } from '@/lib/hooks/use-billing';
 import { isSubscription, productsOnOffer } from '@/lib/rules/entitlement';
 import type { Product } from '@/lib/rules/store-listing';
@@ -55,6 +56,9 @@ export function Plans({ buying, disabled, onBuy }: Props) {
           actions={[{ label: t('common.retry'), onPress: () => void prices.refetch() }]}
         />
       )}
+      <Text variant="caption" tone="muted" className="text-center">
+        {t('paywall.renewal')}
+      </Text>
     </>
   );
 }

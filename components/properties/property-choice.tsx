@@ -9,11 +9,12 @@ import { joinFacts } from '@/lib/rules/text';
 export function usePropertyChoice(requestedId?: string | null) {
   const { t } = useTranslation();
   const properties = usePropertyNames();
-  const onlyProperty = properties.length === 1 ? properties[0] : undefined;
-  const options = properties.map(({ id, name, unitLabel, address1 }) => ({
+  const owned = properties.filter(({ soldOn }) => !soldOn);
+  const onlyProperty = owned.length === 1 ? owned[0] : undefined;
+  const options = properties.map(({ id, name, unitLabel, address1, soldOn }) => ({
     value: id,
     label: name,
-    caption: joinFacts(unitLabel, address1),
+    caption: joinFacts(unitLabel, address1, soldOn && t('tenancy.sold')),
   }));
   return {
     initial: properties.find(({ id }) => id === requestedId) ?? onlyProperty,

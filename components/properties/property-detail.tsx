@@ -31,7 +31,7 @@ export function PropertyDetail({ id, onDeleted }: DetailPaneProps) {
       {property.reminderDay !== null && <PermissionBanner />}
       <PropertyFigures property={property} />
       <TextCard title={t('common.notes')} text={property.notes} />
-      <PropertyTenants propertyId={id} />
+      <PropertyTenants propertyId={id} isSold={property.soldOn !== null} />
       <PropertyPayments propertyId={id} />
       <PropertyExpenses propertyId={id} />
       <ProSections propertyId={id} />

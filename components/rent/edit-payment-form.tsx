@@ -27,7 +27,8 @@ export function EditPaymentForm({ payment }: PaymentProps) {
   const { money, dates } = useFormats();
   const updatePayment = useUpdatePayment();
   const deletePayment = useDeletePayment();
-  const form = useZodForm(editedPaymentSchema(money), {
+  const today = useToday();
+  const form = useZodForm(editedPaymentSchema(money, today), {
     amountDue: money.toField(payment.amountDue),
     note: payment.note ?? '',
     instalments: payment.instalments.map((instalment) => toInstalmentFields(instalment, money)),
@@ -35,7 +36,6 @@ export function EditPaymentForm({ payment }: PaymentProps) {
   const instalments = useFieldArray({ control: form.control, name: 'instalments', keyName: 'key' });
   const [removedIds, setRemovedIds] = useState<string[]>([]);
   const month = dates.month(payment.periodMonth);
-  const today = useToday();
   const tenant = useTenantDetails(payment.tenantId);
   const isBilledAgain = tenant && isOwedAfresh(tenant, payment.periodMonth, today);
 

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useMarkPaid, useOldestUnpaid, useUndoMarkPaid } from '@/lib/hooks/use-mark-paid';
+import { yearOf } from '@/lib/rules/periods';
 import { amountOwed } from '@/lib/rules/rent-status';
 import { showToast } from '@/lib/stores/toast';
+import { useToday } from '@/lib/stores/today';
 
 const DOUBLE_TAP_MS = 600;
 
@@ -21,6 +23,7 @@ function isDoubleTap() {
 export function MarkPaidButton({ tenantId, name }: { tenantId: string; name: string }) {
   const { t } = useTranslation();
   const { money, dates } = useFormats();
+  const thisYear = yearOf(useToday());
   const oldest = useOldestUnpaid(tenantId);
   const markPaid = useMarkPaid();
   const undo = useUndoMarkPaid();
@@ -28,7 +31,7 @@ export function MarkPaidButton({ tenantId, name }: { tenantId: string; name: str
   const words = {
     name,
     amount: money.format(amountOwed(oldest)),
-    month: dates.monthName(oldest.month),
+    month: (yearOf(oldest.month) === thisYear ? dates.monthName : dates.shortMonth)(oldest.month),
   };
 
   function offerUndo(instalmentId: string | null) {

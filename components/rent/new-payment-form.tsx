@@ -33,7 +33,7 @@ export function NewPaymentForm({
     const payer = obviousPayer(payers);
     return payer && suggestPayment({ tenantId: payer.id, month: initialMonth });
   });
-  const form = useZodForm(newPaymentSchema(money), {
+  const form = useZodForm(newPaymentSchema(money, today), {
     tenantId: first?.tenantId ?? '',
     periodMonth: first?.periodMonth ?? monthOf(today),
     amountDue: money.toField(first?.amountDue),

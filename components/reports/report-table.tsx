@@ -22,7 +22,7 @@ import { joinFacts } from '@/lib/rules/text';
 /** Inter at 12 points, which runs wider than the fonts of a printed page. */
 const POINTS_PER_EM = 13;
 const CELL_PADDING = 16;
-const WIDEST_TEXT_EMS = 8;
+const WIDEST_TEXT_EMS = 7;
 
 /** In columns where they fit the window, and otherwise as a block of labelled cells for each row. */
 export function ReportTable({ report: { columns, rows } }: { report: Report }) {

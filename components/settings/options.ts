@@ -3,8 +3,9 @@ import type { DateFormat } from '@/lib/i18n/date-format';
 import { listMonths } from '@/lib/rules/calendar';
 import { currencies } from '@/lib/rules/currencies';
 
-export const CURRENCY_OPTIONS: PickerOption[] = currencies.map(({ code, name }) => ({
+export const CURRENCY_OPTIONS: PickerOption[] = currencies.map(({ code, name, countries }) => ({
   value: code,
+  keywords: countries.join(' '),
   label: `${name} (${code})`,
 }));
 

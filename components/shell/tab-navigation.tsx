@@ -55,10 +55,12 @@ export function TabNavigation() {
   );
 }
 
-/** The tab last visited, which stays marked on the screens opened from it. */
+/** The tab last visited, which stays marked on the screens opened from it. Most are under More. */
 function useCurrentTab() {
   const pathname = usePathname();
-  const [current, setCurrent] = useState<Tab>(TABS[0]);
+  const [current, setCurrent] = useState(
+    TABS.find((tab) => pathname.startsWith(`${tab.path}/`)) ?? TABS.at(-1),
+  );
   const shown = TABS.find((tab) => tab.path === pathname);
   if (shown && shown !== current) setCurrent(shown);
   return current;

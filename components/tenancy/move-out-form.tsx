@@ -76,7 +76,10 @@ function LastMonthField({ tenant, leaseEnd }: TenantProps & { leaseEnd: Day }) {
   const month = monthOf(leaseEnd);
   const rent = useRentOfMonth(tenant, month);
   const dueNow = money.toField(rent.amountDue);
-  const proration = proratedRent({ ...tenant, status: 'former', leaseEnd }, month);
+  const proration = proratedRent(
+    { ...tenant, monthlyRent: rent.monthlyRent, status: 'former', leaseEnd },
+    month,
+  );
 
   useEffect(() => setValue('lastMonthDue', dueNow, { shouldValidate: true }), [dueNow, setValue]);
 
@@ -94,9 +97,11 @@ function LastMonthField({ tenant, leaseEnd }: TenantProps & { leaseEnd: Day }) {
           proration={proration}
           month={month}
           action={{
-            label: t('tenancy.useProrated', { amount: money.format(proration.amount) }),
+            label: t(rent.fees > 0 ? 'tenancy.useProratedWithFee' : 'tenancy.useProrated', {
+              amount: money.format(proration.amount + rent.fees),
+            }),
             onPress: () =>
-              setValue('lastMonthDue', money.toField(proration.amount), {
+              setValue('lastMonthDue', money.toField(proration.amount + rent.fees), {
                 shouldValidate: true,
                 shouldDirty: true,
               }),

@@ -26,7 +26,7 @@ export function SettleUpForm({ tenant }: TenantProps) {
   // As they were on opening, since saving clears them.
   const [amounts] = useState(amountsToSettle(tenant));
   const { credit, arrears, depositHeld } = amounts;
-  const form = useZodForm(settlingSchema(money, amounts), {
+  const form = useZodForm(settlingSchema(money, amounts, useToday()), {
     creditRefund: money.toField(credit),
     keptForArrears: money.toField(Math.min(arrears, depositHeld)),
     keptForDamage: '',
@@ -93,7 +93,7 @@ export function SettleUpForm({ tenant }: TenantProps) {
 function DepositRefund({ amounts }: { amounts: AmountsToSettle }) {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const kept = settlingSchema(money, amounts).safeParse(useWatch()).data;
+  const kept = settlingSchema(money, amounts, useToday()).safeParse(useWatch()).data;
   if (!kept) return null;
   return (
     <Figure

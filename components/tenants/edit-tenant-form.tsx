@@ -1,13 +1,17 @@
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipsField } from '@/components/ui/form/choice-fields';
 import { FormScreen } from '@/components/ui/form/form-screen';
+import { goBack } from '@/components/ui/navigation';
 import { useFormats } from '@/lib/hooks/use-formats';
 import { useEndingWarnings } from '@/lib/hooks/use-tenancy';
 import { useUpdateTenant } from '@/lib/hooks/use-tenants';
 import { useZodForm } from '@/lib/hooks/use-zod-form';
-import { lastDayOf, RENT_STARTS } from '@/lib/rules/tenancy';
+import { monthOf } from '@/lib/rules/calendar';
+import { proratedRent } from '@/lib/rules/proration';
+import { lastDayOf, RENT_STARTS, type Tenancy } from '@/lib/rules/tenancy';
 import { rent } from '@/lib/validations/fields';
 import { editedTenantSchema, toTenantFields } from '@/lib/validations/tenant';
 
@@ -24,18 +28,31 @@ export function EditTenantForm({ tenant }: TenantProps) {
     rentStarts: 'nextMonth',
   });
 
+  const newLastDay = (edited: Tenancy) =>
+    lastDayOf(edited) === lastDayOf(tenant) ? null : lastDayOf(edited);
+
+  function warningOf(edited: Tenancy & { propertyId: string }) {
+    const lastDay = newLastDay(edited);
+    const ofLastDay = lastDay ? warnings.ofLastDay({ tenantId: tenant.id, lastDay }) : '';
+    return edited.propertyId === tenant.propertyId
+      ? ofLastDay
+      : `${t('tenancy.movesHistory')} ${ofLastDay}`.trim();
+  }
+
+  function offerProrationOrLeave(edited: Tenancy & { monthlyRent: number }) {
+    const lastDay = newLastDay(edited);
+    if (lastDay && proratedRent(edited, monthOf(lastDay)))
+      router.replace(`/tenants/${tenant.id}/move-out`);
+    else goBack();
+  }
+
   return (
     <FormScreen
       title={t('tenants.edit')}
-      subtitle={tenant.propertyName}
       form={form}
-      warningOf={(values) => {
-        const day = lastDayOf(values);
-        return day === lastDayOf(tenant)
-          ? null
-          : day && warnings.ofLastDay({ tenantId: tenant.id, lastDay: day });
-      }}
-      save={({ propertyId, ...changes }) => updateTenant.runAsync({ ...changes, id: tenant.id })}
+      warningOf={warningOf}
+      save={(changes) => updateTenant.runAsync({ ...changes, id: tenant.id })}
+      onSaved={(_, edited) => offerProrationOrLeave(edited)}
     >
       <TenantFormFields belowRent={<RentStartField tenant={tenant} />} />
     </FormScreen>

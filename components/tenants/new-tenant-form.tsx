@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { usePropertyChoice } from '@/components/properties/property-choice';
 import { SharedRentHint } from '@/components/tenancy/shared-rent-hint';
-import { SelectField } from '@/components/ui/form/choice-fields';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import type { TenantInput } from '@/lib/db/tenant-writes';
 import { useFormats } from '@/lib/hooks/use-formats';
@@ -21,7 +20,7 @@ export function NewTenantForm({ prefill, save }: Props) {
   const { money } = useFormats();
   const today = useToday();
   const properties = usePropertyNames();
-  const { initial, options } = usePropertyChoice(prefill.propertyId);
+  const { initial } = usePropertyChoice(prefill.propertyId);
   const form = useZodForm(
     tenantSchema(money),
     toTenantFields(
@@ -43,18 +42,7 @@ export function NewTenantForm({ prefill, save }: Props) {
       save={save}
       onSaved={(id) => router.replace(`/tenants/${id}`)}
     >
-      <TenantFormFields
-        aboveRent={
-          <SelectField
-            name="propertyId"
-            label={t('properties.property')}
-            options={options}
-            onChosen={takeRentOf}
-            required
-          />
-        }
-        belowRent={<SharedRentHint />}
-      />
+      <TenantFormFields onPropertyChosen={takeRentOf} belowRent={<SharedRentHint />} />
     </FormScreen>
   );
 }

@@ -7,19 +7,20 @@ import { useTenantList } from '@/lib/hooks/use-tenants';
 
 import { TenantLine } from './tenant-line';
 
-export function PropertyTenants({ propertyId }: { propertyId: string }) {
+export function PropertyTenants({ propertyId, isSold }: { propertyId: string; isSold: boolean }) {
   const { t } = useTranslation();
   const tenants = useTenantList({ propertyId });
   const rowLimit = useRowLimit(5);
+  const add = {
+    label: t('tenants.add'),
+    onPress: () => router.push({ pathname: '/tenants/new', params: { propertyId } }),
+  };
   return (
     <Section
       title={t('tenants.title')}
       count={tenants.length}
       emptyText={t('tenants.noneInProperty')}
-      add={{
-        label: t('tenants.add'),
-        onPress: () => router.push({ pathname: '/tenants/new', params: { propertyId } }),
-      }}
+      add={isSold ? undefined : add}
       rowLimit={rowLimit}
     >
       {tenants.slice(0, rowLimit.limit).map((tenant) => (

@@ -50,8 +50,8 @@ export function TenantActions({
       edit={{ label: t('tenants.edit'), onPress: () => router.push(`/tenants/${tenant.id}/edit`) }}
       title={tenant.fullName}
       actions={[
-        tenant.status !== 'former' && {
-          label: t('tenancy.moveOut'),
+        {
+          label: t(tenant.status === 'former' ? 'tenancy.changeLastDay' : 'tenancy.moveOut'),
           icon: 'exit-outline',
           onPress: () => router.push(`/tenants/${tenant.id}/move-out`),
         },

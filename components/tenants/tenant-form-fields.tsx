@@ -3,8 +3,9 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ProField } from '@/components/paywall/locks';
+import { usePropertyChoice } from '@/components/properties/property-choice';
 import { TitledCard } from '@/components/ui/card';
-import { ChipsField } from '@/components/ui/form/choice-fields';
+import { ChipsField, SelectField } from '@/components/ui/form/choice-fields';
 import { DateField } from '@/components/ui/form/date-field';
 import { TextField } from '@/components/ui/form/text-field';
 import { TENANT_STATUSES } from '@/lib/rules/tenancy';
@@ -14,20 +15,27 @@ import { ContactFields } from './contact-fields';
 
 /** What adding and editing a tenant share. */
 export function TenantFormFields({
-  aboveRent,
+  onPropertyChosen,
   belowRent,
 }: {
-  aboveRent?: ReactNode;
+  onPropertyChosen?: (propertyId: string) => void;
   belowRent: ReactNode;
 }) {
   const { t } = useTranslation();
+  const { options } = usePropertyChoice();
   return (
     <>
       <TitledCard title={t('tenants.contact')} icon="person-outline">
         <ContactFields />
       </TitledCard>
       <TitledCard title={t('tenants.lease')} icon="key-outline">
-        {aboveRent}
+        <SelectField
+          name="propertyId"
+          label={t('properties.property')}
+          options={options}
+          onChosen={onPropertyChosen}
+          required
+        />
         <TextField name="monthlyRent" label={t('tenants.monthlyRent')} kind="amount" required />
         {belowRent}
         <TextField name="deposit" label={t('tenants.deposit')} kind="amount" />

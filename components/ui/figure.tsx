@@ -57,7 +57,7 @@ export function FigureCard({
   return (
     <FigureButton
       {...props}
-      className="min-w-[47%] grow rounded-card border border-outline bg-card p-3.5"
+      className="min-w-[47.8%] grow rounded-card border border-outline bg-card p-3.5"
     >
       <View className="mb-2">
         <IconTile icon={icon} tone={iconTone} />

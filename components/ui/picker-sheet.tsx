@@ -19,7 +19,13 @@ import { Text } from './text';
 
 const MOST_WITHOUT_SEARCH = 12;
 
-export type PickerOption = { value: string; label: string; caption?: string };
+export type PickerOption = {
+  value: string;
+  label: string;
+  caption?: string;
+  /** Searched but not shown. */
+  keywords?: string;
+};
 
 export type PickerProps = {
   title: string;
@@ -50,8 +56,8 @@ function SearchablePicker(picker: PickerProps) {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [search, setSearch] = useState('');
-  const matches = picker.options.filter(({ label, caption }) =>
-    matchesSearch(joinFacts(label, caption), search),
+  const matches = picker.options.filter(({ label, caption, keywords }) =>
+    matchesSearch(joinFacts(label, caption, keywords), search),
   );
   const isChosen = (option: PickerOption) => option.value === picker.value;
 

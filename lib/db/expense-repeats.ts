@@ -1,7 +1,7 @@
 import { eq, getTableColumns, lte } from 'drizzle-orm';
 
 import type { Day } from '@/lib/rules/calendar';
-import { occurrenceAfter } from '@/lib/rules/repeats';
+import { occurrenceAfter, occurrencesDue } from '@/lib/rules/repeats';
 
 import { type Database, saveRow } from './database';
 import { refuseIfSold } from './properties';
@@ -28,9 +28,9 @@ export function startRepeat(
 ) {
   if (first.propertyId) refuseIfSold(tx, first.propertyId);
   const schedule = { frequency, firstOn: first.date };
-  let nextOn = occurrenceAfter(first.date, schedule);
+  const second = occurrenceAfter(first.date, schedule);
   // An old expense may have repeated before, so catching up from it could enter months twice.
-  while (first.id && nextOn <= today) nextOn = occurrenceAfter(nextOn, schedule);
+  const nextOn = first.id ? occurrencesDue(second, schedule, today).nextOn : second;
   return saveRow(tx, expenseRepeats, {
     ...whatRepeats(first),
     ...schedule,
@@ -44,13 +44,9 @@ export function catchUpRepeats(tx: Database, today: Day) {
     .from(expenseRepeats)
     .where(lte(expenseRepeats.nextOn, today))
     .all()) {
-    let { nextOn } = repeat;
-    while (nextOn <= today) {
-      tx.insert(expenses)
-        .values({ ...whatRepeats(repeat), date: nextOn, repeatId: repeat.id })
-        .run();
-      nextOn = occurrenceAfter(nextOn, repeat);
-    }
+    const { due, nextOn } = occurrencesDue(repeat.nextOn, repeat, today);
+    for (const date of due)
+      saveRow(tx, expenses, { ...whatRepeats(repeat), date, repeatId: repeat.id });
     tx.update(expenseRepeats).set({ nextOn }).where(eq(expenseRepeats.id, repeat.id)).run();
   }
 }

@@ -16,6 +16,7 @@ export const selectInstalments = (db: Database, where: SQL | undefined) =>
     .select({
       id: instalments.id,
       paymentId: instalments.paymentId,
+      propertyId: instalments.propertyId,
       amount: instalments.amount,
       paidOn: instalments.paidOn,
       method: instalments.method,

@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { anyDay } from '@/test/support/arbitraries';
 import {
   createBooks,
   givenInstalment,
@@ -149,7 +152,7 @@ test('a prorated month keeps its amount through a mistyped rent', () => {
 
 test('a start postponed within the month is billed when it comes', () => {
   const id = givenTenant(db);
-  edit(id, { leaseStart: '2027-03-20' });
+  for (const leaseStart of ['2027-04-01', '2027-03-20']) edit(id, { leaseStart });
   expect(dues(id)).toEqual([]);
 
   catchUp(db, '2027-03-20');
@@ -207,4 +210,28 @@ describe('a deposit settled with damage', () => {
     edit(id, { status: 'active' });
     expect(getTenant(db, id, TODAY).deposit).toBeNull();
   });
+});
+
+test('however many wrong last days came before it, the right one bills the same months', () => {
+  fc.assert(
+    fc.property(
+      fc.array(anyDay, { minLength: 1 }),
+      fc.array(anyDay, { minLength: 10 }),
+      (lastDays, visits) => {
+        db = createBooks();
+        const lease = { enteredOn: '2025-01-01', status: 'notice', leaseEnd: lastDays.at(-1) };
+        const corrected = givenTenant(db, { enteredOn: '2025-01-01' });
+        const rightFirstTime = givenTenant(db, lease);
+
+        visits.sort();
+        lastDays.forEach((leaseEnd, index) =>
+          updateTenant(db, { id: corrected, status: 'notice', leaseEnd }, visits[index]),
+        );
+        catchUp(db, visits.at(-1));
+
+        expect(dues(corrected)).toEqual(dues(rightFirstTime));
+      },
+    ),
+    { numRuns: 30 },
+  );
 });

@@ -33,10 +33,14 @@ export function suggestPayment(db: Database, { tenantId, month }: SuggestionRequ
 /** A month's rent as it is, or as it will be when the lease covers it. */
 export function getRentOfMonth(db: Database, tenant: Tenant, periodMonth: Month) {
   const row = findMonth(db, { tenantId: tenant.id, periodMonth });
+  const monthlyRent = row?.monthlyRent ?? tenant.monthlyRent;
+  const amountDue = row?.cancelledDue ?? row?.amountDue ?? monthlyRent;
   return {
     /** False for a month from before the tenant was entered that was never added. */
     isInBooks: row !== undefined || periodMonth >= monthOf(tenant.enteredOn),
-    amountDue: row?.cancelledDue ?? row?.amountDue ?? tenant.monthlyRent,
+    monthlyRent,
+    amountDue,
+    fees: Math.max((row?.dueBeforeMoveOut ?? amountDue) - monthlyRent, 0),
     amountPaid: row?.amountPaid ?? 0,
   };
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, notExists } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, notExists } from 'drizzle-orm';
 
 import { type Day, earlier, later, monthOf, shiftMonth } from '@/lib/rules/calendar';
 import { Refusal } from '@/lib/rules/refusal';
@@ -9,14 +9,20 @@ import { cancelAllMonths, rebillTenant, repriceMonths } from './lease-changes';
 import { catchUpRent } from './monthly-rent';
 import { isVisible } from './payments';
 import { refuseIfSold } from './properties';
-import { applicants, communicationNotes, payments, type Tenant, tenants } from './schema';
+import {
+  applicants,
+  communicationNotes,
+  documents,
+  instalments,
+  payments,
+  type Tenant,
+  tenants,
+} from './schema';
 import { settleTenant } from './settlement';
 
 export type TenantInput = Omit<typeof tenants.$inferInsert, 'enteredOn' | 'nextBillingMonth'>;
 
-type TenantChanges = { id: string; rentStarts?: RentStart } & Partial<
-  Omit<TenantInput, 'propertyId'>
->;
+type TenantChanges = { id: string; rentStarts?: RentStart } & Partial<TenantInput>;
 
 export const UNSETTLED_DEPOSIT = {
   depositSettledOn: null,
@@ -52,6 +58,7 @@ export function updateTenant(
     const before = requireTenant(tx, id);
     const after = tx.update(tenants).set(changes).where(eq(tenants.id, id)).returning().get();
 
+    if (after.propertyId !== before.propertyId) moveHistory(tx, after);
     if (lastDayOf(after) !== lastDayOf(before))
       refuseIfSold(tx, after.propertyId, lastDayOf(after));
     if (isMovingBackIn(before, after)) {
@@ -67,6 +74,22 @@ export function updateTenant(
     rebillTenant(tx, before, after, today);
     settleTenant(tx, id);
   });
+}
+
+/** For a tenant entered on the wrong property. */
+function moveHistory(tx: Database, tenant: Tenant) {
+  const { id, propertyId } = tenant;
+  refuseIfSold(tx, propertyId, lastDayOf(tenant));
+  const theirPayments = tx
+    .select({ id: payments.id })
+    .from(payments)
+    .where(eq(payments.tenantId, id));
+  tx.update(instalments)
+    .set({ propertyId })
+    .where(inArray(instalments.paymentId, theirPayments))
+    .run();
+  tx.update(payments).set({ propertyId }).where(eq(payments.tenantId, id)).run();
+  tx.update(documents).set({ propertyId }).where(eq(documents.tenantId, id)).run();
 }
 
 /** The old deposit has been kept or refunded, so only a newly entered amount is held. */

@@ -1,22 +1,13 @@
 import { listRepeats, stopRepeat } from '@/lib/db/expense-repeats';
 import { deleteExpense, type ExpenseInput, saveExpense } from '@/lib/db/expense-writes';
-import {
-  type ExpenseFilter,
-  getExpense,
-  getExpenseHistory,
-  listExpenses,
-  sumExpenses,
-} from '@/lib/db/expenses';
+import { type ExpenseFilter, getExpense, getExpenseHistory, listExpenses } from '@/lib/db/expenses';
 
 import { useRead } from './use-read';
 import { useWrite } from './use-write';
 import { useWriteWithFiles } from './use-write-with-files';
 
 export const useExpenseList = (filter: ExpenseFilter) =>
-  useRead(['expenses', filter], (db) => ({
-    total: sumExpenses(db, filter),
-    rows: listExpenses(db, filter),
-  }));
+  useRead(['expenses', filter], (db) => listExpenses(db, filter));
 
 export const useExpenseHistory = (propertyId: string, limit: number) =>
   useRead(['expenseHistory', propertyId, limit], (db) =>

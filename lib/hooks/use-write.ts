@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n';
 import { describeError } from '@/lib/i18n/describe-error';
 import type { Day } from '@/lib/rules/calendar';
 import { noteChange } from '@/lib/stores/backup-status';
-import { showToast } from '@/lib/stores/toast';
+import { hideToast, showToast } from '@/lib/stores/toast';
 import { refreshToday, useToday } from '@/lib/stores/today';
 
 import { useDatabase } from './use-database';
@@ -22,6 +22,7 @@ export function useWrite<Input, Result>(
   const haptic = useHaptic();
   const { mutateAsync } = useMutation({
     mutationFn: async (input: Input) => write(db, input, refreshToday()),
+    onMutate: hideToast,
     onSuccess: () => {
       haptic('success');
       noteChange(useToday.getState());

@@ -15,15 +15,16 @@ const MAX_PDF_ROWS = 5000;
 // In pixels.
 const FONT_SIZE = 9.5;
 const LINE_HEIGHT = 13;
-const CELL_PADDING = 4;
-const ROW_PADDING = 2 * CELL_PADDING + 1;
+const CELL_PADDING = 7;
+const ABOVE_AND_BELOW = 4;
+const ROW_PADDING = 2 * ABOVE_AND_BELOW + 1;
 const HEADING_HEIGHT = 2 * LINE_HEIGHT + ROW_PADDING;
 
 const colors = palettes.light;
 
 const TABLE_STYLES = `
   table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: ${FONT_SIZE}px; line-height: ${LINE_HEIGHT}px }
-  th, td { padding: ${CELL_PADDING}px; text-align: left; vertical-align: top; border-bottom: 1px solid ${colors.outline} }
+  th, td { padding: ${ABOVE_AND_BELOW}px ${CELL_PADDING}px; text-align: left; vertical-align: top; border-bottom: 1px solid ${colors.outline} }
   th { background: ${colors['accent-tint']}; color: ${colors['accent-text']} }
   td div { overflow: hidden; overflow-wrap: anywhere }
   .number { text-align: right; white-space: nowrap }

@@ -7,8 +7,11 @@ import {
   receivedIn,
   selectInstalments,
 } from '@/lib/db/instalments';
+import { getProperty } from '@/lib/db/properties';
 import { instalments } from '@/lib/db/schema';
 import { t } from '@/lib/i18n';
+import { fullAddress } from '@/lib/rules/address';
+import { joinFacts } from '@/lib/rules/text';
 
 import { type ColumnSource, type Report, toTable } from './report';
 import { readByMonth, type ReportContext, scopeOf } from './scope';
@@ -39,12 +42,21 @@ export async function buildRentReceived(
 }
 
 /** It goes to the tenant, so the landlord's own note is left out. */
-export function buildReceipt({ db }: ReportContext, instalmentId: string): Report {
+export function buildReceipt({ db, today }: ReportContext, instalmentId: string): Report {
   const instalment = mustExist(selectInstalments(db, eq(instalments.id, instalmentId))[0]);
   return {
     title: t(instalment.amount < 0 ? 'reports.refundReceipt' : 'reports.receipt'),
-    subject: instalment.tenantName,
+    subject: joinFacts(
+      instalment.tenantName,
+      fullAddress(mustExist(getProperty(db, instalment.propertyId, today))),
+    ),
     range: { from: instalment.paidOn, to: instalment.paidOn },
-    ...toTable([instalment], COLUMNS),
+    ...toTable(
+      [instalment],
+      [
+        { name: instalment.amount < 0 ? 'tenant' : 'receivedFrom', cell: (row) => row.tenantName },
+        ...COLUMNS.filter(({ name }) => name !== 'tenant'),
+      ],
+    ),
   };
 }

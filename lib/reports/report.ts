@@ -2,7 +2,7 @@ import { t } from '@/lib/i18n';
 import type { en } from '@/lib/i18n/en';
 import type { Formats } from '@/lib/i18n/formats';
 import type { DayRange } from '@/lib/rules/calendar';
-import { sumOf } from '@/lib/rules/money';
+import { type MinorUnits, sumOf } from '@/lib/rules/money';
 
 /** Days and months are ISO text and amounts are minor units, until a renderer formats them. */
 export type Cell = string | number | null;
@@ -29,6 +29,8 @@ export type ColumnSource<Source> = {
   kind?: Column['kind'];
   cell: (source: Source) => Cell;
   hasTotal?: boolean;
+  /** In place of a sum, for a running balance. */
+  closing?: MinorUnits;
 };
 
 export function toTable<Source>(
@@ -36,8 +38,8 @@ export function toTable<Source>(
   columns: ColumnSource<Source>[],
   isTotal?: (source: Source) => boolean,
 ) {
-  const totalOf = ({ cell, hasTotal }: ColumnSource<Source>) =>
-    hasTotal ? sumOf(sources, (source) => Number(cell(source))) : null;
+  const totalOf = ({ cell, hasTotal, closing }: ColumnSource<Source>) =>
+    hasTotal ? sumOf(sources, (source) => Number(cell(source))) : (closing ?? null);
 
   return {
     columns: columns.map(({ name, kind = 'text' }) => ({

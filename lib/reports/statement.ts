@@ -49,7 +49,7 @@ export function buildStatement(
       { name: 'month', kind: 'month', cell: (line) => line.month ?? null },
       { name: 'due', kind: 'amount', cell: (line) => line.due ?? null, hasTotal: true },
       { name: 'paid', kind: 'amount', cell: (line) => line.paid ?? null, hasTotal: true },
-      { name: 'balance', kind: 'amount', cell: (line) => line.balance },
+      { name: 'balance', kind: 'amount', cell: (line) => line.balance, closing: balance },
     ]),
   };
 }

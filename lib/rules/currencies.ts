@@ -5,7 +5,7 @@ const NOT_MONEY = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$
 
 export const currencies = data
   .filter(({ code }) => !NOT_MONEY.test(code))
-  .map(({ code, currency, digits }) => ({ code, name: currency, digits }));
+  .map(({ code, currency, digits, countries }) => ({ code, name: currency, digits, countries }));
 
 const findCurrency = (code: string | null) => currencies.find((each) => each.code === code);
 

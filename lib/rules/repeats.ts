@@ -12,3 +12,14 @@ export function occurrenceAfter(occurrence: Day, { firstOn, frequency }: Repeat)
   const monthsSoFar = differenceInCalendarMonths(toDate(occurrence), toDate(firstOn));
   return toDay(addMonths(toDate(firstOn), monthsSoFar + MONTHS_APART[frequency]));
 }
+
+/** The occurrences from `next` up to today, and the one after them. */
+export function occurrencesDue(next: Day, repeat: Repeat, today: Day) {
+  const due: Day[] = [];
+  let nextOn = next;
+  while (nextOn <= today) {
+    due.push(nextOn);
+    nextOn = occurrenceAfter(nextOn, repeat);
+  }
+  return { due, nextOn };
+}

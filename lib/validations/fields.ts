@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { t } from '@/lib/i18n';
 import type { MoneyFormat } from '@/lib/i18n/money-format';
+import type { Day } from '@/lib/rules/calendar';
 import { MAX_WHOLE_DIGITS } from '@/lib/rules/money';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/lib/rules/text';
 
@@ -31,6 +32,9 @@ export const day = z
   .string()
   .date(t('validation.date'))
   .regex(/^(19|20|21)/, t('validation.year'));
+
+export const dayUpTo = (today: Day) =>
+  day.refine((value) => value <= today, t('validation.future'));
 
 // Looser than zod's own check, which refuses addresses with accents.
 export const email = line.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, t('validation.email'));

@@ -3,16 +3,17 @@ import { z } from 'zod';
 import { type Instalment, INSTALMENT_METHODS } from '@/lib/db/schema';
 import { t } from '@/lib/i18n';
 import type { MoneyFormat } from '@/lib/i18n/money-format';
+import type { Day } from '@/lib/rules/calendar';
 
-import { amount, day, optional, paragraph, reference, signedAmount } from './fields';
+import { amount, dayUpTo, optional, paragraph, reference, signedAmount } from './fields';
 
 /** A number pad has no minus key, so money going back is a choice. */
 export const DIRECTIONS = ['received', 'returned'] as const;
 
-const instalmentFields = (money: MoneyFormat) => ({
+const instalmentFields = (money: MoneyFormat, today: Day) => ({
   amount: signedAmount(money),
   direction: z.enum(DIRECTIONS),
-  paidOn: day,
+  paidOn: dayUpTo(today),
   method: z.enum(INSTALMENT_METHODS),
   note: optional(paragraph),
 });
@@ -25,23 +26,23 @@ function withSign<Fields extends { amount: number; direction: string }>({
   return { ...rest, amount: direction === 'returned' ? -Math.abs(amount) : amount };
 }
 
-export const newPaymentSchema = (money: MoneyFormat) =>
+export const newPaymentSchema = (money: MoneyFormat, today: Day) =>
   z
     .object({
       tenantId: reference,
       periodMonth: reference,
       amountDue: amount(money),
-      ...instalmentFields(money),
+      ...instalmentFields(money, today),
     })
     .transform(withSign);
 
-export const editedPaymentSchema = (money: MoneyFormat) =>
+export const editedPaymentSchema = (money: MoneyFormat, today: Day) =>
   z.object({
     amountDue: amount(money),
     note: optional(paragraph),
     instalments: z
       .object({
-        ...instalmentFields(money),
+        ...instalmentFields(money, today),
         id: reference,
         amount: signedAmount(money).refine((value) => value !== 0, t('validation.amountPositive')),
       })

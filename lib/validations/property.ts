@@ -5,7 +5,16 @@ import type { MoneyFormat } from '@/lib/i18n/money-format';
 import type { Day } from '@/lib/rules/calendar';
 import { MAX_REMINDER_DAY } from '@/lib/rules/rent-status';
 
-import { day, line, name, optional, paragraph, positiveAmount, rent, wholeNumber } from './fields';
+import {
+  dayUpTo,
+  line,
+  name,
+  optional,
+  paragraph,
+  positiveAmount,
+  rent,
+  wholeNumber,
+} from './fields';
 
 export const propertySchema = (money: MoneyFormat) =>
   z.object({
@@ -23,5 +32,4 @@ export const propertySchema = (money: MoneyFormat) =>
     notes: optional(paragraph),
   });
 
-export const saleSchema = (today: Day) =>
-  z.object({ soldOn: day.refine((value) => value <= today, t('tenancy.soldInFuture')) });
+export const saleSchema = (today: Day) => z.object({ soldOn: dayUpTo(today) });

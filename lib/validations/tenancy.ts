@@ -7,7 +7,7 @@ import type { Day } from '@/lib/rules/calendar';
 import type { MinorUnits } from '@/lib/rules/money';
 import type { AmountsToSettle } from '@/lib/rules/settling-up';
 
-import { amount, day, optional, paragraph, positiveAmount, reference } from './fields';
+import { amount, day, dayUpTo, optional, paragraph, positiveAmount, reference } from './fields';
 
 const dayFrom = (earliest: Day, message: string) =>
   day.refine((value) => value >= earliest, message);
@@ -39,6 +39,7 @@ export const earlierMonthsSchema = (money: MoneyFormat) =>
 export function settlingSchema(
   money: MoneyFormat,
   { credit, arrears, depositHeld }: AmountsToSettle,
+  today: Day,
 ) {
   const upTo = (most: MinorUnits) =>
     optional(amount(money))
@@ -50,7 +51,7 @@ export function settlingSchema(
       creditRefund: upTo(credit),
       keptForArrears: upTo(Math.min(arrears, depositHeld)),
       keptForDamage: upTo(depositHeld),
-      paidOn: day,
+      paidOn: dayUpTo(today),
       method: z.enum(INSTALMENT_METHODS),
     })
     .refine(({ keptForArrears, keptForDamage }) => keptForArrears + keptForDamage <= depositHeld, {

@@ -111,3 +111,24 @@ describe('a monthly expense', () => {
     expect(total()).toHaveTextContent(/April.*\$0\.00/);
   });
 });
+
+test('a repeat that starts long ago says how many it enters', async () => {
+  await launch({ db, url: '/expenses/new' });
+  await fill({ Amount: '50' });
+  await pickDate('Date', '2017-03-01');
+  await choose('Monthly');
+
+  await tap('Save');
+
+  expect(screen.getByText(/This enters 121 expenses/)).toBeOnTheScreen();
+});
+
+test("a category's chip narrows the list and its total", async () => {
+  givenExpense(db, { category: 'tax', amount: 70_00 });
+  givenExpense(db);
+  await launch({ db, url: '/expenses' });
+
+  await choose('Tax, 1');
+
+  expect(total()).toHaveTextContent(/\$70\.00/);
+});

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getCashFlow } from '@/lib/db/cash-flow';
 import { selectInstalments } from '@/lib/db/instalments';
+import { setAmountDue } from '@/lib/db/payment-writes';
 import { createBooks, givenInstalment, givenTenant, monthsOf, TODAY } from '@/test/support/books';
 import { fill, pickDate, tap } from '@/test/support/landlord';
 import { launch } from '@/test/support/launch';
@@ -123,4 +124,22 @@ test('a last day that would cancel past months asks first', async () => {
 
   expect(screen.getByText(/\$2,000\.00 of rent for 2 past months/)).toBeOnTheScreen();
   expect(dues(id)).toHaveLength(4);
+});
+
+test('a late fee stays on top of the prorated rent', async () => {
+  const tenantId = givenTenant(db, { enteredOn: '2027-03-01', monthlyRent: 1300_00 });
+  setAmountDue(db, { tenantId, periodMonth: '2027-03', amountDue: 1350_00 });
+  await startMoveOut(tenantId, { lastDay: '2027-03-10' });
+  expect(screen.getByRole('button', { name: 'Use $469.35 with the fee' })).toBeOnTheScreen();
+});
+
+test('editing the last day offers its month prorated afresh', async () => {
+  const id = givenTenant(db, { enteredOn: '2027-04-01', monthlyRent: 1100_00 });
+  await startMoveOut(id, { today: '2027-05-10', lastDay: '2027-04-10' });
+  for (const step of ['Use $366.67', 'Save', 'Edit tenant']) await tap(step);
+
+  await pickDate('Last day', '2027-04-20');
+  await tap('Save');
+
+  expect(screen.getByRole('button', { name: 'Use $733.33' })).toBeOnTheScreen();
 });

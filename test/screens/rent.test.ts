@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { countRows } from '@/lib/db/database';
 import { instalments } from '@/lib/db/schema';
 import { createBooks, givenInstalment, givenProperty, givenTenant } from '@/test/support/books';
-import { choose, fill, section, select, tap } from '@/test/support/landlord';
+import { choose, fill, pickDate, section, select, tap } from '@/test/support/landlord';
 import { launch } from '@/test/support/launch';
 
 let db, tenantId;
@@ -34,6 +34,12 @@ describe('from a tenant', () => {
     await fill({ 'Amount paid': '55' });
     await tap('Next month');
     expect(screen.getByLabelText('Amount paid')).toHaveDisplayValue('55');
+  });
+
+  test('money cannot have arrived in the future', async () => {
+    await tap('Record payment');
+    await pickDate('Date paid', '2027-03-11');
+    expect(screen.getByRole('alert')).toHaveTextContent("This can't be in the future");
   });
 
   test('a bounce is entered without a minus sign', async () => {

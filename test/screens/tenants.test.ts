@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getCashFlow } from '@/lib/db/cash-flow';
 import { getTenant } from '@/lib/db/tenants';
 import {
   createBooks,
@@ -73,6 +74,20 @@ test("the list shows each tenant's rent status", async () => {
 
   expect(screen.getByRole('button', { name: 'Ava Sample' })).toHaveTextContent(/Paid/);
   expect(screen.getByRole('button', { name: 'Ben Sample' })).toHaveTextContent(/\$1,000\.00.*Late/);
+});
+
+test('a tenant entered on the wrong property moves with their rent', async () => {
+  const id = givenTenant(db);
+  givenInstalment(db, id, { amount: 400_00 });
+  const propertyId = givenProperty(db, { name: 'Elm Studio' });
+  await launch({ db, url: `/tenants/${id}/edit` });
+
+  await select('Property', 'Elm Studio');
+  await tap('Save');
+  await tap('Yes, save');
+
+  expect(monthsOf(db, id)).toMatchObject([{ propertyName: 'Elm Studio' }]);
+  expect(getCashFlow(db, { from: TODAY, to: TODAY, propertyId }).income).toBe(400_00);
 });
 
 describe('deleting a tenant', () => {

@@ -25,6 +25,8 @@ export const expenses = {
   frequencies: { never: 'Never', monthly: 'Monthly', yearly: 'Yearly' },
   repeating: 'Repeating expenses',
   repeatingSubtitle: 'Each is entered for you on its day',
+  catchesUp: 'This enters {{count}} expenses, from {{date}} up to today.',
+  search: 'Search by vendor or note',
   nextOn: 'Next {{date}}',
   noRepeats: 'Nothing repeats',
   noRepeatsMessage: 'Choose Monthly or Yearly when you add an expense.',

@@ -47,6 +47,7 @@ export const reports = {
     month: 'Month',
     property: 'Property',
     tenant: 'Tenant',
+    receivedFrom: 'Received from',
     dueDate: 'Due date',
     due: 'Due',
     paid: 'Paid',

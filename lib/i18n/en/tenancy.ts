@@ -13,6 +13,7 @@ export const tenancy = {
   prorate: 'Prorate first month',
   prorated:
     'The tenancy covers {{days}} of the {{daysInMonth}} days in {{month}}, which comes to {{amount}}.',
+  useProratedWithFee: 'Use {{amount}} with the fee',
   useProrated: 'Use {{amount}}',
   rentsExceed:
     "Together the tenants here would pay {{total}}, more than the property's {{rent}}. If they share the rent, enter each one's share.",
@@ -30,6 +31,9 @@ export const tenancy = {
   movedOut: 'Moved out',
 
   moveOut: 'Move out',
+  changeLastDay: 'Change last day',
+  movesHistory:
+    'All of their rent moves to that property too. If they have really moved home, move them out and add them there.',
   lastDayBeforeStart: "The last day can't be before lease start",
   cancelsRent_one:
     '{{amount}} of rent for {{count}} past month will no longer be due, and anything paid for it becomes credit.',
@@ -69,7 +73,6 @@ export const tenancy = {
   changeSoldOn: 'Change date sold',
   soldBeforeLease: "That is before {{name}}'s lease began. Check the date.",
   soldOn: 'Date sold',
-  soldInFuture: "The date sold can't be in the future",
   soldMessage:
     'Its tenancies, repeating expenses and reminders end on this day, and its history stays for tax. It still counts towards the Free limit.',
   soldInstead: 'If you have sold it, mark it as sold to keep its history for tax.',

@@ -13,6 +13,7 @@ export const validation = {
   rentPositive: 'Rent must be greater than 0',
   score: 'Score must be 0–100',
   date: 'Choose a date',
+  future: "This can't be in the future",
   year: 'Choose a date from 1900 to 2199',
   email: 'Enter an email address, like name@example.com',
   phone: 'Enter a phone number, like +1 202 555 0100',
