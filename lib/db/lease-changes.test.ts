@@ -167,13 +167,16 @@ test('correcting the date of a sale brings back the rent that it cancelled', () 
   expect(dues(id)).toHaveLength(3);
 });
 
-test('a sale dated before a running lease began is refused', () => {
-  const propertyId = givenProperty(db);
-  givenTenant(db, { propertyId });
-  expect(() => markAsSold(db, { id: propertyId, soldOn: '2026-03-10' }, TODAY)).toThrow(
-    'tenancy.soldBeforeLease',
-  );
-});
+test.each(['active', 'former'])(
+  'a sale dated before a tenant who is %s moved in is refused',
+  (status) => {
+    const propertyId = givenProperty(db);
+    givenTenant(db, { propertyId, status, enteredOn: '2027-01-01', leaseEnd: '2027-02-28' });
+    expect(() => markAsSold(db, { id: propertyId, soldOn: '2026-03-10' }, TODAY)).toThrow(
+      'tenancy.soldBeforeLease',
+    );
+  },
+);
 
 test("a last day cannot be moved past the property's sale", () => {
   const propertyId = givenProperty(db);

@@ -101,7 +101,8 @@ function undoMoveOutProration(tx: Database, months: SQL | undefined) {
 
 /** A month not owed yet, with nothing of the landlord's in it, is billed when it comes. */
 function forgetUntouchedMonthsAhead(tx: Database, tenant: Tenant, today: Day) {
-  const isAhead = (tenant.leaseStart > today ? gte : gt)(month, monthOf(today));
+  const hasBegun = tenant.leaseStart <= today;
+  const isAhead = hasBegun ? gt(month, monthOf(today)) : gte(month, monthOf(today));
   tx.delete(payments)
     .where(
       monthsOf(

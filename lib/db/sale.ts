@@ -34,7 +34,8 @@ export function markAsSold(db: Database, { id, soldOn }: Sale, today: Day) {
       .where(and(eq(tenants.propertyId, id), or(isCurrent, isNull(tenants.depositSettledOn))))
       .all();
     for (const tenant of tenancies) {
-      if (soldOn < tenant.leaseStart && tenant.leaseStart <= today && tenant.status !== 'former') {
+      const hasLivedThere = tenant.leaseStart <= today && tenant.leaseEnd !== tenant.leaseStart;
+      if (hasLivedThere && soldOn < tenant.leaseStart) {
         throw new Refusal('tenancy.soldBeforeLease', { name: tenant.fullName });
       }
       // When the date is corrected, the tenancies that it ended move with it.

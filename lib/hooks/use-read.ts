@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { type QueryKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 
 import type { Database } from '@/lib/db/database';
 import type { Day } from '@/lib/rules/calendar';
