@@ -9,3 +9,8 @@ textarea,
 :where([dir='auto']) {
   min-width: 0;
 }
+
+/* A browser would drag the image itself, and a zoomed photo could not be panned. */
+img {
+  pointer-events: none;
+}
